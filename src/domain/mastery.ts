@@ -59,3 +59,14 @@ export function applyRating(progress: CardProgress, rating: Rating, moment: Mome
     isMissed: rating === 'unknown',
   };
 }
+
+/** Returns what one rating, which turned `previous` into `current`, adds to its day's totals. */
+export function getRatingIncrements(previous: CardProgress, current: CardProgress) {
+  const countMastered = (progress: CardProgress) => (getMastery(progress) === 'mastered' ? 1 : 0);
+  return {
+    viewCount: 1,
+    ratingCount: 1,
+    knownCount: current.knownCount - previous.knownCount,
+    masteredDelta: countMastered(current) - countMastered(previous),
+  };
+}

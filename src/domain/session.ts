@@ -1,3 +1,4 @@
+import type { TestAttempt } from './attempt';
 import type { CardSelection } from './card';
 import type { Rating } from './mastery';
 import { createShuffler } from './shuffle';
@@ -57,6 +58,10 @@ export function createCardSession(
     cardIds: mode === 'random' ? createShuffler(orderSeed)(cardIds) : cardIds,
     cursor: { position: 0, knownCount: 0, unknownCount: 0 },
   };
+}
+
+export function createTestSession({ id, chapterId }: TestAttempt): TestSession {
+  return { mode: 'test', chapterId, attemptId: id };
 }
 
 export function advanceCursor(cursor: SessionCursor, rating: Rating): SessionCursor {

@@ -42,7 +42,7 @@ export interface DayTotal {
   masteredDelta: number;
 }
 
-/** The input of every progress figure, read from the database in one statement. */
+/** The input of every progress figure: running totals, never one record per rating. */
 export interface ProgressSnapshot {
   buckets: CardBucket[];
   /** In the order in which they were finished. */
