@@ -26,6 +26,17 @@ interface StoredQuestion {
   optionOrder: number[];
 }
 
+export async function findOpenAttemptId(
+  driver: SqlDriver,
+  quizSetId: string,
+): Promise<string | null> {
+  const [row] = await driver.runQuery<{ id: string }>(
+    'SELECT id FROM test_attempt WHERE quiz_set_id = ? AND finish_order IS NULL',
+    [quizSetId],
+  );
+  return row?.id ?? null;
+}
+
 export async function loadAttempt(driver: SqlDriver, attemptId: string): Promise<TestAttempt> {
   const sql = 'SELECT * FROM test_attempt WHERE id = ?';
   const row = await queryRequiredRow<AttemptRow>(driver, sql, [attemptId]);

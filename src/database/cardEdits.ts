@@ -1,9 +1,11 @@
 import type { Moment } from '../domain/calendar';
 import type { Card, CardEdit } from '../domain/card';
 import type { Mastery } from '../domain/mastery';
+import { removeCard } from '../domain/session';
 import { buildCommentCommand } from './cardAnnotations';
 import { buildSearchIndexCommand } from './cardSearch';
 import { buildDayTotalCommand } from './dayTotals';
+import { buildSessionCommands, loadSession } from './sessions';
 import { createCommand, queryRequiredRow } from './sql';
 import type { SqlCommand, SqlDriver } from './sqlDriver';
 
@@ -97,6 +99,12 @@ export async function deleteOwnCard(
   const commands = [createCommand('DELETE FROM card WHERE id = ?', [cardId])];
   if (stored.mastery === 'mastered') {
     commands.push(buildDayTotalCommand(moment.day, stored.chapter_id, { masteredDelta: -1 }));
+  }
+  // A session left with no card stays saved, so that Resume can report that nothing is left.
+  const session = await loadSession(driver);
+  const remainingSession = session && session.mode !== 'test' && removeCard(session, cardId);
+  if (remainingSession) {
+    commands.push(...buildSessionCommands(remainingSession, moment));
   }
   await driver.runBatch(commands);
 }

@@ -1,9 +1,4 @@
-import {
-  OWN_CARDS_TOPIC_TITLE,
-  type Card,
-  type CardFilter,
-  type CardSelection,
-} from '../domain/card';
+import { OWN_CARDS_TOPIC_TITLE, type Card, type CardCriterion } from '../domain/card';
 import { queryJsonArray, type SqlBoolean } from './sql';
 import type { SqlDriver } from './sqlDriver';
 
@@ -13,11 +8,13 @@ export const CHAPTER_AND_TOPIC_JOINS = `JOIN chapter ON chapter.id = card.chapte
 /** Needs `CHAPTER_AND_TOPIC_JOINS`. Own cards have no topic and come last in their chapter. */
 export const TOPIC_ORDER = 'chapter.sort_order, topic.sort_order NULLS LAST, card.sort_order';
 
-const FILTER_CONDITIONS: Record<CardFilter, string> = {
+const CONDITIONS: Record<CardCriterion, string> = {
   all: 'TRUE',
   flagged: 'card_state.is_flagged',
   favourites: 'card_state.is_favourite',
   own: 'card_state.topic_id IS NULL',
+  seen: "card_state.mastery <> 'new'",
+  mastered: "card_state.mastery = 'mastered'",
 };
 
 interface CardRow {
@@ -54,18 +51,18 @@ function mapCardRow(row: CardRow): Card {
 
 export function listCardIds(
   driver: SqlDriver,
-  { chapterId, filter }: CardSelection,
+  chapterIds: number[],
+  criterion: CardCriterion,
 ): Promise<string[]> {
-  const chapterCondition = chapterId === null ? 'TRUE' : 'card_state.chapter_id = ?';
-  // CROSS JOIN fixes the join order, so the filter is applied before any card is read.
+  // CROSS JOIN fixes the join order, so the criterion is applied before any card is read.
   return queryJsonArray(
     driver,
     'id',
     `SELECT card.id FROM card_state CROSS JOIN card ON card.id = card_state.card_id
     ${CHAPTER_AND_TOPIC_JOINS}
-    WHERE ${chapterCondition} AND ${FILTER_CONDITIONS[filter]}
+    WHERE card_state.chapter_id IN (SELECT value FROM json_each(?)) AND ${CONDITIONS[criterion]}
     ORDER BY ${TOPIC_ORDER}`,
-    chapterId === null ? [] : [chapterId],
+    [JSON.stringify(chapterIds)],
   );
 }
 

@@ -108,6 +108,6 @@ export function saveSessionCursor(
   return driver.runBatch([buildCursorCommand(session, moment)]);
 }
 
-export function clearSession(driver: SqlDriver): Promise<void> {
-  return driver.runBatch([CLEAR_SESSION_COMMAND]);
+export function clearTestSession(driver: SqlDriver, attemptId: string): Promise<void> {
+  return driver.runBatch([createCommand('DELETE FROM session WHERE attempt_id = ?', [attemptId])]);
 }

@@ -1,7 +1,13 @@
 import type { Moment } from '../domain/calendar';
 import type { ContentSource } from '../services/contentSource';
 import type { Repository } from '../services/repository';
-import { addAttempt, loadAttempt, saveAnswers, saveElapsedTime } from './attempts';
+import {
+  addAttempt,
+  findOpenAttemptId,
+  loadAttempt,
+  saveAnswers,
+  saveElapsedTime,
+} from './attempts';
 import { setComment, setFavourite, setFlagged } from './cardAnnotations';
 import { deleteOverride, deleteOwnCard, saveCard } from './cardEdits';
 import {
@@ -17,7 +23,7 @@ import { loadCatalog } from './catalog';
 import { importContent } from './importContent';
 import { migrateSchema } from './migrateSchema';
 import { listQuestions } from './questions';
-import { clearSession, loadSession, saveSession, saveSessionCursor } from './sessions';
+import { clearTestSession, loadSession, saveSession, saveSessionCursor } from './sessions';
 import { loadSettings, updateSettings } from './settings';
 import { loadSnapshot } from './snapshot';
 import type { SqlDriver } from './sqlDriver';
@@ -68,9 +74,10 @@ export function createSqliteRepository(driver: SqlDriver, content: ContentSource
     loadSession: serializeCalls(loadSession),
     saveSession: serializeCalls(saveSession),
     saveSessionCursor: serializeCalls(saveSessionCursor),
-    clearSession: serializeCalls(clearSession),
+    clearTestSession: serializeCalls(clearTestSession),
 
     listQuestions: serializeCalls(listQuestions),
+    findOpenAttemptId: serializeCalls(findOpenAttemptId),
     loadAttempt: serializeCalls(loadAttempt),
     addAttempt: serializeCalls(addAttempt),
     saveAnswers: serializeCalls(saveAnswers),

@@ -3,11 +3,23 @@ import { sanitizeText, type CardDraft } from './cardValidation';
 export const CARD_FILTERS = ['all', 'flagged', 'favourites', 'own'] as const;
 export type CardFilter = (typeof CARD_FILTERS)[number];
 
+/** A study filter, or a status that a dashboard total counts. */
+export type CardCriterion = CardFilter | 'seen' | 'mastered';
+
 export const CARD_FILTER_LABELS: Record<CardFilter, string> = {
   all: 'All',
   flagged: 'Flagged',
   favourites: 'Favourites',
   own: 'Own cards',
+};
+
+export const EMPTY_LIST_MESSAGES: Record<CardCriterion, string> = {
+  all: 'No cards yet',
+  flagged: 'No flagged cards yet',
+  favourites: 'No favourite cards yet',
+  own: "You haven't added cards yet",
+  seen: 'No cards seen yet',
+  mastered: 'No mastered cards yet',
 };
 
 export const OWN_CARDS_TOPIC_TITLE = 'My cards';

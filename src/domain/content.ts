@@ -1,3 +1,5 @@
+import { getById } from './collections';
+
 export interface Chapter {
   id: number;
   title: string;
@@ -51,4 +53,9 @@ export interface Catalog {
   chapters: Chapter[];
   topics: Topic[];
   quizSets: QuizSet[];
+}
+
+/** A null `chapterId` stands for every chapter. */
+export function getChapterTitle({ chapters }: Catalog, chapterId: number | null): string {
+  return chapterId === null ? 'All chapters' : getById(chapters, chapterId).title;
 }

@@ -27,3 +27,7 @@ export function formatDuration(durationMs: number): string {
   const seconds = totalSeconds % 60;
   return minutes === 0 ? `${seconds} s` : `${minutes} min ${seconds} s`;
 }
+
+export function formatError(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}

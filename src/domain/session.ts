@@ -92,3 +92,8 @@ export function retainCards(session: CardSession, availableIds: string[]): CardS
   const position = Math.min(precedingIds.length, cardIds.length - 1);
   return { ...session, cardIds, cursor: { ...session.cursor, position } };
 }
+
+export function removeCard(session: CardSession, cardId: string): CardSession | null {
+  const remainingIds = session.cardIds.filter(id => id !== cardId);
+  return retainCards(session, remainingIds);
+}

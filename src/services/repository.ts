@@ -1,6 +1,6 @@
 import type { TestAttempt } from '../domain/attempt';
 import type { Moment } from '../domain/calendar';
-import type { Card, CardEdit, CardSelection } from '../domain/card';
+import type { Card, CardCriterion, CardEdit } from '../domain/card';
 import type { Catalog, Question } from '../domain/content';
 import type { CardProgress, Rating } from '../domain/mastery';
 import type { ProgressSnapshot } from '../domain/progress/snapshot';
@@ -19,7 +19,7 @@ export interface Repository {
   loadCatalog(): Promise<Catalog>;
 
   /** Returns ids in chapter, topic and card order. */
-  listCardIds(selection: CardSelection): Promise<string[]>;
+  listCardIds(chapterIds: number[], criterion: CardCriterion): Promise<string[]>;
   /** Returns the ids of the cards that contain every folded term. */
   searchCardIds(terms: string[], sort: SearchSort): Promise<string[]>;
   /** Returns cards in the order of `cardIds`, omitting deleted ones. */
@@ -31,6 +31,7 @@ export interface Repository {
   /** Adds or updates an own card, or stores an override of a built-in card. */
   saveCard(edit: CardEdit, moment: Moment): Promise<void>;
   deleteOverride(cardId: string): Promise<void>;
+  /** Also drops the card from the saved session, unless it is the session's last card. */
   deleteOwnCard(cardId: string, moment: Moment): Promise<void>;
   setFavourite(cardId: string, isFavourite: boolean): Promise<void>;
   setFlagged(cardIds: string[], isFlagged: boolean): Promise<void>;
@@ -50,9 +51,11 @@ export interface Repository {
   saveSession(session: Session, moment: Moment): Promise<void>;
   /** Stores only the cursor of `session`, or clears the session if it is complete. */
   saveSessionCursor(session: CardSession, moment: Moment): Promise<void>;
-  clearSession(): Promise<void>;
+  /** Clears the session only if it is a test session for `attemptId`. */
+  clearTestSession(attemptId: string): Promise<void>;
 
   listQuestions(quizSetId: string): Promise<Question[]>;
+  findOpenAttemptId(quizSetId: string): Promise<string | null>;
   loadAttempt(attemptId: string): Promise<TestAttempt>;
   /** Replaces the quiz set's open attempt, if any, and makes `attempt` the session. */
   addAttempt(attempt: TestAttempt, moment: Moment): Promise<void>;

@@ -7,16 +7,9 @@ import {
   getTestPercent,
   type TestStatistics,
 } from './testStatistics';
+import { getRangeStart, type TimeRange } from './timeRange';
 
 const MAX_POINT_COUNT = 60;
-
-export type ScoreRange = 'fourWeeks' | 'threeMonths' | 'all';
-
-const RANGE_DAY_COUNTS: Record<ScoreRange, number> = {
-  fourWeeks: 28,
-  threeMonths: 91,
-  all: Infinity,
-};
 
 export interface ScorePoint {
   /** The test's day, or the first day of the averaged period. */
@@ -75,10 +68,10 @@ function createAveragePoint(day: EpochDay, results: TestResult[]): ScorePoint {
 /** Returns null if no test falls within `range`. */
 export function buildScoreSeries(
   allResults: TestResult[],
-  range: ScoreRange,
+  range: TimeRange,
   today: EpochDay,
 ): ScoreSeries | null {
-  const rangeStart = today - RANGE_DAY_COUNTS[range] + 1;
+  const rangeStart = getRangeStart(range, today);
   const results = allResults.filter(result => result.day >= rangeStart);
   const statistics = computeTestStatistics(results);
   if (statistics === null) {

@@ -1,0 +1,78 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TestAttempt } from '../../domain/attempt';
+import type { Card } from '../../domain/card';
+import { removeCard, type CardSession, type SessionCursor } from '../../domain/session';
+
+export interface ActiveTest {
+  attempt: TestAttempt;
+  /** The displayed question. It trails the attempt's position while feedback is displayed. */
+  questionIndex: number;
+  timer: TestTimer;
+}
+
+export interface TestTimer {
+  accumulatedMs: number;
+  /** A timestamp, or null while the timer is paused. */
+  runningSince: number | null;
+}
+
+/** What the study screen displays. At most one of `cardSession` and `test` is set. */
+interface SessionState {
+  cardSession: CardSession | null;
+  test: ActiveTest | null;
+  /** The session's cards in session order, or the cards that the test's questions name. */
+  cards: Card[];
+}
+
+const initialState: SessionState = { cardSession: null, test: null, cards: [] };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    activateCardSession(
+      _state,
+      { payload }: PayloadAction<{ session: CardSession; cards: Card[] }>,
+    ) {
+      return { cardSession: payload.session, test: null, cards: payload.cards };
+    },
+    activateTest(_state, { payload }: PayloadAction<{ attempt: TestAttempt; cards: Card[] }>) {
+      const { attempt, cards } = payload;
+      const timer = { accumulatedMs: attempt.elapsedMs, runningSince: null };
+      const test = { attempt, questionIndex: attempt.answers.length, timer };
+      return { cardSession: null, test, cards };
+    },
+    setCursor({ cardSession }, { payload: cursor }: PayloadAction<SessionCursor>) {
+      if (cardSession) {
+        cardSession.cursor = cursor;
+      }
+    },
+    updateTest({ test }, { payload: changes }: PayloadAction<Partial<ActiveTest>>) {
+      if (test) {
+        Object.assign(test, changes);
+      }
+    },
+    updateSessionCard(
+      { cards },
+      { payload: changes }: PayloadAction<Partial<Card> & { id: string }>,
+    ) {
+      const card = cards.find(({ id }) => id === changes.id);
+      if (card) {
+        Object.assign(card, changes);
+      }
+    },
+    removeSessionCard(state, { payload: cardId }: PayloadAction<string>) {
+      state.cardSession &&= removeCard(state.cardSession, cardId);
+      state.cards = state.cards.filter(({ id }) => id !== cardId);
+    },
+  },
+});
+
+export const {
+  activateCardSession,
+  activateTest,
+  setCursor,
+  updateTest,
+  updateSessionCard,
+  removeSessionCard,
+} = sessionSlice.actions;

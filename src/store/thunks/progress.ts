@@ -1,0 +1,26 @@
+import type { ProgressReport } from '../../domain/progress/report';
+import type { AsyncAppThunk } from '../createAppStore';
+import { selectProgressReport } from '../selectors';
+import { setSnapshot } from '../slices/progress';
+import { showNotice } from '../slices/toast';
+import { runWrite, type WriteThunk } from './runWrite';
+import { refreshToday } from './system';
+
+/** Reads a new snapshot only if something was written since the last one. */
+export function loadProgressReport(): AsyncAppThunk<ProgressReport | undefined> {
+  return async (dispatch, getState, { repository }) => {
+    const { revision } = getState().writes;
+    if (getState().progress.revision !== revision) {
+      dispatch(setSnapshot({ snapshot: await repository.loadSnapshot(), revision }));
+    }
+    dispatch(refreshToday());
+    return selectProgressReport(getState());
+  };
+}
+
+export function resetProgress(): WriteThunk {
+  return runWrite('reset', async (dispatch, _getState, { repository }) => {
+    await repository.resetProgress();
+    dispatch(showNotice('Progress reset'));
+  });
+}

@@ -1,0 +1,3 @@
+export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+
+export type SpacingName = keyof typeof spacing;
