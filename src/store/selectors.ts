@@ -6,13 +6,22 @@ export const selectCatalog = (state: RootState) => state.library.catalog;
 export const selectSettings = (state: RootState) => state.settings;
 export const selectToday = (state: RootState) => state.progress.today;
 
+export function selectIsSnapshotCurrent({ progress, writes }: RootState): boolean {
+  return progress.revision === writes.revision;
+}
+
+/** Meaningful only once a snapshot has been loaded. */
 export const selectProgressReport = createSelector(
   [selectCatalog, (state: RootState) => state.progress.snapshot, selectToday],
-  (catalog, snapshot, today) =>
-    snapshot ? buildProgressReport(catalog, snapshot, today) : undefined,
+  buildProgressReport,
 );
 
-/** Returns `[chapterId]`, or every chapter's id if `chapterId` is null. */
-export function selectChapterIds(state: RootState, chapterId: number | null): number[] {
-  return chapterId === null ? selectCatalog(state).chapters.map(({ id }) => id) : [chapterId];
-}
+export const selectAllChapterIds = createSelector([selectCatalog], catalog =>
+  catalog.chapters.map(chapter => chapter.id),
+);
+
+/** The chapters chosen in the dashboard's picker. */
+export const selectDashboardChapterIds = createSelector(
+  [selectAllChapterIds, (state: RootState) => state.settings.excludedChapterIds],
+  (chapterIds, excludedIds) => chapterIds.filter(id => !excludedIds.includes(id)),
+);

@@ -1,4 +1,4 @@
-import { StackActions } from '@react-navigation/native';
+import { StackActions, useRoute } from '@react-navigation/native';
 import { useAppDispatch } from '../../store/hooks';
 import type { LaunchOutcome, LaunchThunk } from '../../store/thunks/runLaunch';
 import type { StackParams } from '../../types/routes';
@@ -25,6 +25,7 @@ function getRoute(outcome: LaunchOutcome): Route {
 export function useLaunchStudy(method: 'push' | 'replace' = 'push') {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
+  const currentRoute = useRoute();
 
   return async function launchStudy(launch: LaunchThunk): Promise<void> {
     // A screen still receives taps during the transition away from it.
@@ -32,8 +33,11 @@ export function useLaunchStudy(method: 'push' | 'replace' = 'push') {
       return;
     }
     const result = await dispatch(launch);
-    if (result.isSaved && navigation.isFocused()) {
-      const { name, params } = getRoute(result.value);
+    if (!result.isSaved || !navigation.isFocused()) {
+      return;
+    }
+    const { name, params } = getRoute(result.value);
+    if (name !== currentRoute.name) {
       navigation.dispatch(StackActions[method](name, params));
     }
   };

@@ -1,6 +1,6 @@
 import type { ProgressReport } from '../../domain/progress/report';
 import { useAppSelector } from '../../store/hooks';
-import { selectProgressReport } from '../../store/selectors';
+import { selectIsSnapshotCurrent, selectProgressReport } from '../../store/selectors';
 import { loadProgressReport } from '../../store/thunks/progress';
 import type { QueryState } from '../queryState';
 import { useStoreQuery } from './useStoreQuery';
@@ -8,9 +8,9 @@ import { useStoreQuery } from './useStoreQuery';
 export function useProgressReport(): QueryState<ProgressReport> {
   const query = useStoreQuery(loadProgressReport, undefined);
   // A new screen starts from the store's report, if that is current, instead of a loading state.
-  const data = useAppSelector(state => {
-    const isStoreCurrent = state.progress.revision === state.writes.revision;
-    return query.data ?? (isStoreCurrent ? selectProgressReport(state) : undefined);
-  });
+  const data = useAppSelector(
+    state =>
+      query.data ?? (selectIsSnapshotCurrent(state) ? selectProgressReport(state) : undefined),
+  );
   return { ...query, data };
 }

@@ -10,17 +10,19 @@ export interface SpeechOptions {
   back: string | null;
   /** Called when the back starts to be read. */
   onReveal?: () => unknown;
+  /** Stops the speech, as when a slideshow starts playing and needs the speaker. */
+  isSuspended?: boolean;
 }
 
 /** Drives a Speak button. Speech stops if the text changes or the screen stops being active. */
-export function useSpeech({ front, back, onReveal }: SpeechOptions) {
+export function useSpeech({ front, back, onReveal, isSuspended = false }: SpeechOptions) {
   const dispatch = useAppDispatch();
-  const isScreenActive = useIsScreenActive();
+  const canSpeak = useIsScreenActive() && !isSuspended;
   const [isSpeaking, setIsSpeaking] = useState(false);
   const handleReveal = useEffectEvent(() => onReveal?.());
 
   useEffect(() => {
-    if (!isSpeaking || !isScreenActive) {
+    if (!isSpeaking || !canSpeak) {
       return;
     }
     const controller = new AbortController();
@@ -40,7 +42,7 @@ export function useSpeech({ front, back, onReveal }: SpeechOptions) {
       controller.abort();
       setIsSpeaking(false);
     };
-  }, [dispatch, isSpeaking, isScreenActive, front, back]);
+  }, [dispatch, isSpeaking, canSpeak, front, back]);
 
   return { isSpeaking, toggleSpeech: () => setIsSpeaking(!isSpeaking) };
 }

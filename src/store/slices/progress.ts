@@ -4,12 +4,16 @@ import type { ProgressSnapshot } from '../../domain/progress/snapshot';
 
 interface ProgressState {
   today: EpochDay;
-  snapshot: ProgressSnapshot | null;
-  /** The write revision at which `snapshot` was read. */
+  snapshot: ProgressSnapshot;
+  /** The write revision at which `snapshot` was read, or null before the first read. */
   revision: number | null;
 }
 
-const initialState: ProgressState = { today: 0, snapshot: null, revision: null };
+const initialState: ProgressState = {
+  today: 0,
+  snapshot: { buckets: [], testResults: [], openTests: [], dayTotals: [], excludedChapterIds: [] },
+  revision: null,
+};
 
 export const progressSlice = createSlice({
   name: 'progress',

@@ -22,25 +22,24 @@ interface SessionState {
   test: ActiveTest | null;
   /** The session's cards in session order, or the cards that the test's questions name. */
   cards: Card[];
+  /** A resumed slideshow starts paused. */
+  isResumed: boolean;
 }
 
-const initialState: SessionState = { cardSession: null, test: null, cards: [] };
+const initialState: SessionState = { cardSession: null, test: null, cards: [], isResumed: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    activateCardSession(
-      _state,
-      { payload }: PayloadAction<{ session: CardSession; cards: Card[] }>,
-    ) {
-      return { cardSession: payload.session, test: null, cards: payload.cards };
+    activateCardSession(_state, { payload }: PayloadAction<Omit<SessionState, 'test'>>) {
+      return { ...payload, test: null };
     },
     activateTest(_state, { payload }: PayloadAction<{ attempt: TestAttempt; cards: Card[] }>) {
       const { attempt, cards } = payload;
       const timer = { accumulatedMs: attempt.elapsedMs, runningSince: null };
       const test = { attempt, questionIndex: attempt.answers.length, timer };
-      return { cardSession: null, test, cards };
+      return { ...initialState, test, cards };
     },
     setCursor({ cardSession }, { payload: cursor }: PayloadAction<SessionCursor>) {
       if (cardSession) {

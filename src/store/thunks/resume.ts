@@ -43,7 +43,7 @@ export function resumeSession(): LaunchThunk {
       case 'test':
         return dispatch(openSavedAttempt(point.attempt.id));
       case 'cards':
-        return dispatch(openCardSession(point.session));
+        return dispatch(openCardSession(point.session, { isResumed: true }));
       default:
         return { kind: 'empty', selection: point?.session ?? { chapterId: null, filter: 'all' } };
     }

@@ -7,21 +7,27 @@ import {
   type CardSessionOptions,
 } from '../../domain/session';
 import type { AsyncAppThunk } from '../createAppStore';
-import { selectChapterIds } from '../selectors';
+import { selectAllChapterIds } from '../selectors';
 import { activateCardSession } from '../slices/session';
 import { runLaunch, type LaunchOutcome, type LaunchThunk } from './runLaunch';
 import { readMoment } from './system';
 
 export function listSelectedCardIds({ chapterId, filter }: CardSelection): AsyncAppThunk<string[]> {
   return (_dispatch, getState, { repository }) =>
-    repository.listCardIds(selectChapterIds(getState(), chapterId), filter);
+    repository.listCardIds(
+      chapterId === null ? selectAllChapterIds(getState()) : [chapterId],
+      filter,
+    );
 }
 
-export function openCardSession(session: CardSession): AsyncAppThunk<LaunchOutcome> {
+export function openCardSession(
+  session: CardSession,
+  { isResumed = false } = {},
+): AsyncAppThunk<LaunchOutcome> {
   return async (dispatch, _getState, { repository }) => {
     const cards = await repository.loadCards(session.cardIds);
     await repository.saveSession(session, dispatch(readMoment()));
-    dispatch(activateCardSession({ session, cards }));
+    dispatch(activateCardSession({ cardSession: session, cards, isResumed }));
     return { kind: 'active' };
   };
 }

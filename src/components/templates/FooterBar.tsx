@@ -1,0 +1,34 @@
+import type { ComponentProps, PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, layout, spacing } from '../../theme';
+import { Button } from '../atoms/Button';
+import { Row } from '../atoms/Flex';
+import { TapGuard } from '../atoms/TapGuard';
+
+interface FooterBarProps extends PropsWithChildren {
+  /** Drops the white background, for a screen that also displays the tab bar. */
+  isAboveTabBar?: boolean;
+}
+
+/** Buttons pinned beneath the screen's scrolling content. */
+export function FooterBar({ isAboveTabBar = false, children }: FooterBarProps) {
+  return (
+    <View style={!isAboveTabBar && styles.bar}>
+      <Row wraps style={[layout.column, styles.buttons, isAboveTabBar && styles.compactButtons]}>
+        <TapGuard>{children}</TapGuard>
+      </Row>
+    </View>
+  );
+}
+
+/** Shares the footer's width with its siblings, and wraps to a new line if text is enlarged. */
+export function FooterButton(props: Omit<ComponentProps<typeof Button>, 'style'>) {
+  return <Button {...props} style={styles.button} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.outline },
+  buttons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactButtons: { paddingTop: spacing.sm, paddingBottom: spacing.none },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});
