@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { AppText } from '../../../components/atoms/AppText';
+import { Column } from '../../../components/atoms/Flex';
+import { Note } from '../../../components/molecules/Note';
+import { PillGroup } from '../../../components/molecules/PillGroup';
+import { Section } from '../../../components/molecules/Section';
+import { FooterBar, FooterButton } from '../../../components/templates/FooterBar';
+import { ScrollContent } from '../../../components/templates/ScrollContent';
+import { getById } from '../../../domain/collections';
+import { getFilterCount } from '../../../domain/progress/cardCounts';
+import type { ProgressReport } from '../../../domain/progress/report';
+import { listQuizProgress } from '../../../domain/progress/topicProgress';
+import { STUDY_MODE_LABELS, STUDY_MODES, type StudyMode } from '../../../domain/session';
+import { useLaunchStudy } from '../../../hooks/connected/useLaunchStudy';
+import { startFilteredCards } from '../../../store/thunks/startCards';
+import type { StackParams } from '../../../types/routes';
+import { findSelectedQuiz, MODE_DESCRIPTIONS } from '../helpers';
+import { ChapterSummary } from './ChapterSummary';
+import { FilterPicker } from './FilterPicker';
+import { QuizButtons, QuizPicker } from './QuizPicker';
+
+const CARD_MODES = STUDY_MODES.filter(mode => mode !== 'test');
+
+interface StudySetupProps {
+  report: ProgressReport;
+  params: StackParams['ChapterDetail'];
+}
+
+export function StudySetup({ report, params }: StudySetupProps) {
+  const { chapterId } = params;
+  const launchStudy = useLaunchStudy();
+  const [mode, setMode] = useState<StudyMode>('learning');
+  const [filter, setFilter] = useState(params.filter);
+  const [chosenQuizId, setChosenQuizId] = useState<string | null>(null);
+
+  const chapter = chapterId === null ? null : getById(report.chapters, chapterId);
+  const { counts } = chapter ?? report;
+  const quizzes = useMemo(() => (chapter ? listQuizProgress(chapter) : []), [chapter]);
+  const quiz = mode === 'test' ? findSelectedQuiz(quizzes, chosenQuizId) : undefined;
+
+  return (
+    <>
+      <ScrollContent>
+        {params.isExhausted && filter === params.filter && (
+          <Note icon="info" tint="orange" text="Nothing left in this filter" />
+        )}
+        <ChapterSummary chapter={chapter} counts={counts} />
+        <Section title="Mode">
+          <Column gap="xs">
+            <PillGroup
+              label="Study mode"
+              options={chapter ? STUDY_MODES : CARD_MODES}
+              optionLabels={STUDY_MODE_LABELS}
+              value={mode}
+              onChange={setMode}
+            />
+            <AppText color="caption">{MODE_DESCRIPTIONS[mode]}</AppText>
+          </Column>
+        </Section>
+        {quiz ? (
+          <QuizPicker quizzes={quizzes} selectedQuiz={quiz} onSelect={setChosenQuizId} />
+        ) : (
+          <FilterPicker
+            chapterId={chapterId}
+            counts={counts}
+            filter={filter}
+            onChange={setFilter}
+          />
+        )}
+      </ScrollContent>
+      <FooterBar isAboveTabBar>
+        {quiz && <QuizButtons quiz={quiz} />}
+        {mode !== 'test' && (
+          <FooterButton
+            label="Start"
+            icon="play"
+            disabled={getFilterCount(counts, filter) === 0}
+            onPress={() => launchStudy(startFilteredCards(mode, { chapterId, filter }))}
+          />
+        )}
+      </FooterBar>
+    </>
+  );
+}

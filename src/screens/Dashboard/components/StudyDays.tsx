@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../components/atoms/AppText';
+import { Row } from '../../../components/atoms/Flex';
+import { Surface } from '../../../components/atoms/Surface';
+import { Well } from '../../../components/atoms/Well';
+import { ACTIVITY_COLORS, CalendarChart } from '../../../components/charts/CalendarChart';
+import { Swatch } from '../../../components/charts/LegendItem';
+import { Section } from '../../../components/molecules/Section';
+import { SelectionStepper } from '../../../components/molecules/SelectionStepper';
+import { TitledRow } from '../../../components/molecules/TitledRow';
+import { formatDay, type EpochDay } from '../../../domain/calendar';
+import { getAt } from '../../../domain/collections';
+import { formatCount } from '../../../domain/format';
+import { CALENDAR_WEEK_COUNT, type CalendarDay } from '../../../domain/progress/studyDays';
+import { layout } from '../../../theme';
+import { describeDayTotal } from '../helpers';
+
+export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today: EpochDay }) {
+  const [chosenDay, setChosenDay] = useState<EpochDay | null>(null);
+  const selected = calendar.find(({ day }) => day === chosenDay) ?? getAt(calendar, -1);
+  const selectedIndex = calendar.indexOf(selected);
+  const studyDayCount = calendar.filter(({ total }) => total !== null).length;
+  const summary = `${formatCount(studyDayCount, 'study day')} in ${CALENDAR_WEEK_COUNT} weeks`;
+
+  function selectDay(index: number): void {
+    setChosenDay(getAt(calendar, index).day);
+  }
+
+  return (
+    <Section title="Study days">
+      <Surface>
+        <View>
+          <CalendarChart
+            description={`Calendar: ${summary}`}
+            days={calendar}
+            selectedIndex={selectedIndex}
+            onSelect={selectDay}
+          />
+          <SelectionStepper
+            itemName="day"
+            index={selectedIndex}
+            count={calendar.length}
+            onSelect={selectDay}
+          >
+            <Row wraps gap="xs" aria-hidden>
+              <AppText variant="caption">Less</AppText>
+              {ACTIVITY_COLORS.map(color => (
+                <Swatch key={color} color={color} />
+              ))}
+              <AppText variant="caption">More</AppText>
+            </Row>
+          </SelectionStepper>
+          <Well>
+            <View aria-live="polite" style={layout.fill}>
+              <TitledRow
+                title={selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM')}
+                caption={describeDayTotal(selected.total)}
+              />
+            </View>
+          </Well>
+        </View>
+        <AppText variant="caption">
+          {summary}. A day counts once you see a card or finish a test, and days in a row make your
+          streak.
+        </AppText>
+      </Surface>
+    </Section>
+  );
+}

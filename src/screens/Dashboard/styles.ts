@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  pickerPill: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.quiet,
+  },
+  tileGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, minWidth: '47%' },
+  streakTile: { width: '100%' },
+  tileWell: { flexGrow: 1, minHeight: sizes.touchTarget },
+});
