@@ -16,12 +16,13 @@ export interface CardDraft {
 
 export type CardDraftErrors = Record<CardTextField | 'chapterId', string | null>;
 
-const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+// Avoids the `u` flag, which Babel compiles to a pattern that also consumes the previous character.
+const SURROGATE_PAIR_OR_LONE_SURROGATE = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{Cc}]/u;
 
 /** Trims `text` and removes what SQLite cannot store: NUL characters and lone surrogates. */
 export function sanitizeText(text: string): string {
-  return text.replaceAll('\0', '').replace(LONE_SURROGATES, '').trim();
+  return text.replaceAll('\0', '').replace(SURROGATE_PAIR_OR_LONE_SURROGATE, '$1').trim();
 }
 
 /** Counts composed code points, so an accented letter or a simple emoji counts once. */
