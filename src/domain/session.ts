@@ -79,7 +79,8 @@ export function isSessionComplete({ cursor, cardIds }: CardSession): boolean {
 
 /**
  * Drops the cards that are not in `availableIds`. The position stays on the same card, else moves
- * to the next remaining one, else to the last. Returns null if no card remains.
+ * to the next remaining one, else to the last. A complete session stays complete. Returns null if
+ * no card remains.
  */
 export function retainCards(session: CardSession, availableIds: string[]): CardSession | null {
   const availableIdSet = new Set(availableIds);
@@ -89,7 +90,8 @@ export function retainCards(session: CardSession, availableIds: string[]): CardS
     return null;
   }
   const precedingIds = session.cardIds.slice(0, session.cursor.position).filter(isAvailable);
-  const position = Math.min(precedingIds.length, cardIds.length - 1);
+  const maxPosition = isSessionComplete(session) ? cardIds.length : cardIds.length - 1;
+  const position = Math.min(precedingIds.length, maxPosition);
   return { ...session, cardIds, cursor: { ...session.cursor, position } };
 }
 
