@@ -109,7 +109,11 @@ export function buildAnswerCommands(attempt: TestAttempt): SqlCommand[] {
   ];
 }
 
-export function saveAnswers(driver: SqlDriver, attempt: TestAttempt): Promise<void> {
+export async function saveAnswers(driver: SqlDriver, attempt: TestAttempt): Promise<void> {
+  // An attempt that a reset or a restart deleted must not reach the day totals or the cards.
+  if ((await findOpenAttemptId(driver, attempt.quizSetId)) !== attempt.id) {
+    throw new Error(`attempt ${attempt.id} is not the open attempt of ${attempt.quizSetId}`);
+  }
   const commands = buildAnswerCommands(attempt);
   if (attempt.finished !== null) {
     commands.push({
