@@ -62,6 +62,12 @@ function ConnectedToastHost({ children }: PropsWithChildren) {
 
 export default function App({ services }: { services: Services }) {
   const [store] = useState(() => createAppStore(services));
+
+  // Outside the error boundary, so that no failure can stay hidden behind the splash.
+  useEffect(() => {
+    services.device.hideSplash();
+  }, [services]);
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="dark-content" />

@@ -28,6 +28,12 @@ body {
   background: var(--page);
 }
 
+/* On a phone, a screen beneath the top of a stack keeps its layout, which its lists depend on. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .message {
   margin: auto;
   padding: 24px;

@@ -5,7 +5,6 @@ import { AppText } from '../components/atoms/AppText';
 import { Icon } from '../components/atoms/Icon';
 import { TapGuard } from '../components/atoms/TapGuard';
 import { Touchable } from '../components/atoms/Touchable';
-import { getAt } from '../domain/collections';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { colors, layout, radii, sizes, spacing } from '../theme';
 import type { StackParams } from '../types/routes';
@@ -20,7 +19,8 @@ const SCREENS_WITHOUT_TAB_BAR: string[] = [
 /** Takes its own space beneath the screens, and owns the bottom safe-area inset for all of them. */
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isKeyboardVisible = useIsKeyboardVisible();
-  const screenName = getFocusedRouteNameFromRoute(getAt(state.routes, state.index));
+  const activeRoute = state.routes[state.index];
+  const screenName = activeRoute && getFocusedRouteNameFromRoute(activeRoute);
 
   if (isKeyboardVisible) {
     return null;
@@ -30,10 +30,10 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) 
   }
 
   function selectTab(index: number): void {
-    const route = getAt(state.routes, index);
+    const route = state.routes[index];
     // On the focused tab, the stack handles this event by returning to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) {
+    navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+    if (route && route !== activeRoute) {
       navigation.navigate(route.name);
     }
   }

@@ -1,5 +1,5 @@
 import { G, Line } from 'react-native-svg';
-import { formatShortDate, type EpochDay } from '../../domain/calendar';
+import { formatDay, type EpochDay } from '../../domain/calendar';
 import { getAt } from '../../domain/collections';
 import { colors } from '../../theme';
 import { ChartLabel } from './ChartLabel';
@@ -8,12 +8,12 @@ import { createLinearScale, getDayTicks } from './scales';
 export const CHART_HEIGHT = 150;
 const MARGINS = { top: 12, right: 10, bottom: 26, left: 42 };
 const LABEL_GAP = 8;
+const MAX_SPAN_WITHOUT_YEAR = 180;
 const HALF_DATE_LABEL_WIDTH = 32;
 
 export interface Axes {
   firstDay: EpochDay;
   lastDay: EpochDay;
-  today: EpochDay;
   /** Ascending; the first and last bound the value axis. */
   valueTicks: number[];
   formatValue: (value: number) => string;
@@ -35,6 +35,7 @@ export function createScales({ firstDay, lastDay, valueTicks }: Axes, width: num
 
 export function ChartAxes({ axes, width }: { axes: Axes; width: number }) {
   const { scaleX, scaleY } = createScales(axes, width);
+  const datePattern = axes.lastDay - axes.firstDay > MAX_SPAN_WITHOUT_YEAR ? 'd MMM yyyy' : 'd MMM';
   return (
     <>
       {axes.valueTicks.map(value => {
@@ -59,7 +60,7 @@ export function ChartAxes({ axes, width }: { axes: Axes; width: number }) {
             x={isAtRightEdge ? width : scaleX(day)}
             y={CHART_HEIGHT - LABEL_GAP}
             anchor={isAtRightEdge ? 'end' : 'middle'}
-            text={formatShortDate(day, axes.today)}
+            text={formatDay(day, datePattern)}
           />
         );
       })}

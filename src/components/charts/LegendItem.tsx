@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, type ColorName } from '../../theme';
+import { colors, layout, textVariants, type ColorName } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
 
@@ -17,7 +17,10 @@ export function LegendItem({ color, label, value }: LegendItemProps) {
   return (
     <Row>
       <Swatch color={color} />
-      <AppText variant="caption" style={[layout.shrink, styles.text]}>
+      <AppText
+        variant="caption"
+        style={[layout.shrink, value !== undefined && styles.textWithValue]}
+      >
         {value !== undefined && <AppText variant="rowTitle">{value} </AppText>}
         {label}
       </AppText>
@@ -27,5 +30,5 @@ export function LegendItem({ color, label, value }: LegendItemProps) {
 
 const styles = StyleSheet.create({
   swatch: { width: 10, height: 10, borderRadius: 3 },
-  text: { lineHeight: 20 },
+  textWithValue: { lineHeight: textVariants.rowTitle.lineHeight },
 });

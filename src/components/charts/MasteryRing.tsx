@@ -13,7 +13,13 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** Larger text would overflow the ring. */
 const MAX_FONT_SCALE = 1.2;
 
+/** The angle by which a round cap extends beyond the end of its arc. */
+const CAP_DEGREES = (360 * STROKE_WIDTH) / 2 / CIRCUMFERENCE;
+
 function Arc({ fraction, color }: { fraction: number; color: ColorName }) {
+  // The two caps count towards the length; otherwise they would cover a small remaining share.
+  const length =
+    fraction === 1 ? CIRCUMFERENCE : Math.max(0.1, fraction * CIRCUMFERENCE - STROKE_WIDTH);
   return (
     <Circle
       cx={CENTER}
@@ -23,8 +29,8 @@ function Arc({ fraction, color }: { fraction: number; color: ColorName }) {
       stroke={colors[color]}
       strokeWidth={STROKE_WIDTH}
       strokeLinecap="round"
-      strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
-      transform={`rotate(-90 ${CENTER} ${CENTER})`}
+      strokeDasharray={[length, CIRCUMFERENCE]}
+      transform={`rotate(${CAP_DEGREES - 90} ${CENTER} ${CENTER})`}
     />
   );
 }

@@ -18,7 +18,8 @@ export function createLinearScale(domain: Interval, range: Interval): Scale {
 export function getCountTicks(maxValue: number): number[] {
   const minStep = Math.max(1, maxValue / 2);
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  const step = Math.ceil(minStep / magnitude) * magnitude;
+  const granularity = Math.max(1, magnitude / 2);
+  const step = Math.ceil(minStep / granularity) * granularity;
   return [0, step, 2 * step];
 }
 

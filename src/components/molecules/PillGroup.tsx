@@ -7,7 +7,7 @@ import type { SelectorProps } from './selectorProps';
 
 export function PillGroup<Value extends string>(props: SelectorProps<Value>) {
   return (
-    <Row wraps role="radiogroup" aria-label={props.label}>
+    <Row wraps gap="xs" role="radiogroup" aria-label={props.label}>
       {props.options.map(option => {
         const isSelected = option === props.value;
         return (
@@ -35,7 +35,7 @@ export function PillGroup<Value extends string>(props: SelectorProps<Value>) {
 
 const styles = StyleSheet.create({
   pill: {
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,

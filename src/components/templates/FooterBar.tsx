@@ -1,5 +1,6 @@
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWrappingStyle } from '../../hooks/useWrappingStyle';
 import { colors, layout, spacing } from '../../theme';
 import { Button } from '../atoms/Button';
 import { Row } from '../atoms/Flex';
@@ -21,14 +22,19 @@ export function FooterBar({ isAboveTabBar = false, children }: FooterBarProps) {
   );
 }
 
+interface FooterButtonProps extends Omit<ComponentProps<typeof Button>, 'style'> {
+  /** For a one-word button beside two others. */
+  isNarrow?: boolean;
+}
+
 /** Shares the footer's width with its siblings, and wraps to a new line if text is enlarged. */
-export function FooterButton(props: Omit<ComponentProps<typeof Button>, 'style'>) {
-  return <Button {...props} style={styles.button} />;
+export function FooterButton({ isNarrow = false, ...buttonProps }: FooterButtonProps) {
+  const style = useWrappingStyle(isNarrow ? 78 : 112);
+  return <Button {...buttonProps} style={style} />;
 }
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.outline },
   buttons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   compactButtons: { paddingTop: spacing.sm, paddingBottom: spacing.none },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

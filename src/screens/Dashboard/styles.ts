@@ -9,7 +9,8 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.quiet,
   },
   tileGrid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, minWidth: '47%' },
+  // At most two tiles fit on a line.
+  tile: { minWidth: '40%' },
   streakTile: { width: '100%' },
   tileWell: { flexGrow: 1, minHeight: sizes.touchTarget },
 });

@@ -40,6 +40,8 @@ export function describeSuggestion(suggestion: Suggestion, ranking: Ranking<Chap
       ? describeCardSuggestion(suggestion)
       : describeQuizSuggestion(suggestion);
   const isWeakest = ranking.weakest[0]?.id === chapter.id;
-  const chapterText = isWeakest ? `${chapter.title} is your weakest chapter` : chapter.title;
-  return { title, caption: `${chapterText} · ${reason}` };
+  const chapterText = isWeakest
+    ? `${chapter.title} is your weakest chapter`
+    : `In ${chapter.title}`;
+  return { title, caption: `${reason}. ${chapterText}.` };
 }

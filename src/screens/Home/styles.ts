@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   shortcutRow: { alignItems: 'stretch' },
-  shortcut: { flexGrow: 1, minWidth: '31%' },
-  shortcutSurface: { flexGrow: 1, paddingRight: 0 },
+  shortcutSurface: { flexGrow: 1 },
+  // On a 320-point screen, "Favourites" needs the tile's right padding to stay on one line.
+  shortcutText: { marginRight: -spacing.md },
   chapterTile: { flexDirection: 'row', alignItems: 'center' },
 });

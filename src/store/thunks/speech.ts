@@ -17,7 +17,9 @@ export function prepareSpeech(): AsyncAppThunk<boolean> {
       return false;
     }
     if (status === 'noEngine') {
-      dispatch(showError("No speech engine is installed, so cards can't be read aloud"));
+      dispatch(
+        showError("No speech engine or offline voice is installed, so cards can't be read aloud"),
+      );
       return false;
     }
     const { notifiedLanguages } = selectSettings(getState());

@@ -5,7 +5,7 @@ import { mergeSettings } from '../slices/settings';
 import { readMoment, refreshToday } from './system';
 
 export function startApp(): AsyncAppThunk {
-  return async (dispatch, _getState, { repository, device }) => {
+  return async (dispatch, _getState, { repository }) => {
     dispatch(setStartupError(null));
     try {
       await repository.openDatabase(dispatch(readMoment()));
@@ -15,6 +15,5 @@ export function startApp(): AsyncAppThunk {
     } catch (error) {
       dispatch(setStartupError(formatError(error)));
     }
-    device.hideSplash();
   };
 }

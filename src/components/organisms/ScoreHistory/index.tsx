@@ -55,7 +55,7 @@ export function ScoreHistory({ series, chapterId, catalog, today }: ScoreHistory
       <View>
         <LineChart
           description={describeSeries(series, today)}
-          axes={{ firstDay, lastDay, today, valueTicks: PERCENT_TICKS, formatValue: formatPercent }}
+          axes={{ firstDay, lastDay, valueTicks: PERCENT_TICKS, formatValue: formatPercent }}
           points={points.map(point => ({
             day: point.axisDay,
             value: point.percent,

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { AppText } from '../../../components/atoms/AppText';
 import { Surface } from '../../../components/atoms/Surface';
 import { LinkRow } from '../../../components/molecules/LinkRow';
 import { Section } from '../../../components/molecules/Section';
@@ -67,6 +68,11 @@ export function TopicList({ chapter }: { chapter: ChapterProgress }) {
             onPress={() => setOpenTopic(topic)}
           />
         ))}
+        {weakestTopic && (
+          <AppText variant="caption">
+            Topics are scored like chapters: half mastery, half test average.
+          </AppText>
+        )}
       </Surface>
       {openTopic && (
         <TopicSheet chapterId={chapter.id} topic={openTopic} onClose={() => setOpenTopic(null)} />

@@ -40,11 +40,12 @@ function ChapterPickerSheet({ onClose }: { onClose: () => void }) {
         label={areAllSelected ? 'Clear all' : 'Select all'}
         variant="secondary"
         onPress={() => setExcludedIds(areAllSelected ? chapters.map(({ id }) => id) : [])}
+        style={layout.fill}
       />
       <Button
         label={
           selectedCount === 0
-            ? 'Choose at least one'
+            ? 'Choose a chapter'
             : `Show ${formatCount(selectedCount, 'chapter')}`
         }
         disabled={selectedCount === 0}

@@ -33,7 +33,6 @@ function TrendChart({ trend, today }: MasteryTrendProps) {
         axes={{
           firstDay: firstPoint.day,
           lastDay: today,
-          today,
           valueTicks: getCountTicks(maxCount),
           formatValue: formatInteger,
         }}

@@ -10,6 +10,7 @@ import { formatInteger } from '../../../domain/format';
 import type { SelectionReport } from '../../../domain/progress/report';
 import type { Streak } from '../../../domain/progress/streak';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { layout, type Appearance } from '../../../theme';
 import { styles } from '../styles';
 import { MasterySummary } from './MasterySummary';
@@ -23,11 +24,12 @@ interface TotalTileProps extends Appearance {
 }
 
 function TotalTile({ icon, tint, label, count, onPress }: TotalTileProps) {
+  const wrappingStyle = useWrappingStyle(116);
   return (
     <Touchable
       aria-label={`${label}: ${formatInteger(count)}`}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, wrappingStyle]}
     >
       <Well style={styles.tileWell}>
         <Icon name={icon} color={tint} size={18} />

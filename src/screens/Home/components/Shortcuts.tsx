@@ -8,6 +8,7 @@ import type { CardFilter } from '../../../domain/card';
 import { formatCount } from '../../../domain/format';
 import type { CardCounts } from '../../../domain/progress/cardCounts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
 import { styles } from '../styles';
 
 const SHORTCUTS = [
@@ -18,6 +19,7 @@ const SHORTCUTS = [
 
 export function Shortcuts({ counts }: { counts: CardCounts }) {
   const navigation = useStackNavigation();
+  const wrappingStyle = useWrappingStyle(88);
 
   function openShortcut(filter: CardFilter): void {
     if (filter === 'own') {
@@ -30,10 +32,10 @@ export function Shortcuts({ counts }: { counts: CardCounts }) {
   return (
     <Row wraps style={styles.shortcutRow}>
       {SHORTCUTS.map(({ filter, title, icon, color }) => (
-        <Touchable key={filter} onPress={() => openShortcut(filter)} style={styles.shortcut}>
+        <Touchable key={filter} onPress={() => openShortcut(filter)} style={wrappingStyle}>
           <Surface padding="md" gap="xs" style={styles.shortcutSurface}>
             <Icon name={icon} color={color} size={22} />
-            <View>
+            <View style={styles.shortcutText}>
               <AppText variant="button">{title}</AppText>
               <AppText variant="caption">{formatCount(counts[filter], 'card')}</AppText>
             </View>

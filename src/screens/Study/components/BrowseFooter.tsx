@@ -9,6 +9,7 @@ export function BrowseFooter({ position, children }: PropsWithChildren<{ positio
   return (
     <FooterBar>
       <FooterButton
+        isNarrow
         label="Previous"
         variant="secondary"
         disabled={position === 0}
@@ -16,6 +17,7 @@ export function BrowseFooter({ position, children }: PropsWithChildren<{ positio
       />
       {children}
       <FooterButton
+        isNarrow
         label="Next"
         variant="secondary"
         onPress={() => dispatch(moveToPosition(position + 1))}
