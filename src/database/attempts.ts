@@ -1,9 +1,9 @@
 import { applyOptionOrder, countCorrectAnswers, type TestAttempt } from '../domain/attempt';
 import type { Moment } from '../domain/calendar';
-import { getAt, getById } from '../domain/collections';
+import { getAt } from '../domain/collections';
 import { createTestSession } from '../domain/session';
 import { buildDayTotalCommand } from './dayTotals';
-import { loadQuestions } from './questions';
+import { listQuestions } from './questions';
 import { buildSessionCommands } from './sessions';
 import { createCommand, queryRequiredRow } from './sql';
 import type { SqlCommand, SqlDriver } from './sqlDriver';
@@ -12,18 +12,13 @@ interface AttemptRow {
   id: string;
   quiz_set_id: string;
   chapter_id: number;
+  content_version: number;
   started_at: string;
   finished_at: string | null;
   finished_day: number | null;
   elapsed_ms: number;
-  questions: string;
+  option_orders: string;
   answers: string;
-}
-
-/** An element of the JSON array in `test_attempt.questions`. */
-interface StoredQuestion {
-  id: string;
-  optionOrder: number[];
 }
 
 export async function findOpenAttemptId(
@@ -40,9 +35,8 @@ export async function findOpenAttemptId(
 export async function loadAttempt(driver: SqlDriver, attemptId: string): Promise<TestAttempt> {
   const sql = 'SELECT * FROM test_attempt WHERE id = ?';
   const row = await queryRequiredRow<AttemptRow>(driver, sql, [attemptId]);
-  const storedQuestions: StoredQuestion[] = JSON.parse(row.questions);
-  const questionIds = storedQuestions.map(({ id }) => id);
-  const questions = await loadQuestions(driver, questionIds);
+  const questions = await listQuestions(driver, row.quiz_set_id, row.content_version);
+  const optionOrders: number[][] = JSON.parse(row.option_orders);
   const { finished_at: isoTime, finished_day: day } = row;
   return {
     id: row.id,
@@ -51,29 +45,21 @@ export async function loadAttempt(driver: SqlDriver, attemptId: string): Promise
     startedAt: row.started_at,
     finished: isoTime === null || day === null ? null : { isoTime, day },
     elapsedMs: row.elapsed_ms,
-    questions: storedQuestions.map(({ id, optionOrder }) =>
-      applyOptionOrder(getById(questions, id), optionOrder),
+    questions: questions.map((question, index) =>
+      applyOptionOrder(question, getAt(optionOrders, index)),
     ),
     answers: JSON.parse(row.answers),
   };
 }
 
 export function buildAttemptInsertCommand(attempt: TestAttempt): SqlCommand {
-  const storedQuestions = attempt.questions.map(({ id, optionOrder }): StoredQuestion => ({
-    id,
-    optionOrder,
-  }));
+  const { id, quizSetId, chapterId, startedAt, questions } = attempt;
+  const optionOrders = questions.map(question => question.optionOrder);
   return createCommand(
-    `INSERT INTO test_attempt (id, quiz_set_id, chapter_id, started_at, question_count, questions)
-    VALUES (?, ?, ?, ?, ?, ?)`,
-    [
-      attempt.id,
-      attempt.quizSetId,
-      attempt.chapterId,
-      attempt.startedAt,
-      storedQuestions.length,
-      JSON.stringify(storedQuestions),
-    ],
+    `INSERT INTO test_attempt
+      (id, quiz_set_id, chapter_id, started_at, question_count, option_orders, content_version)
+    VALUES (?, ?, ?, ?, ?, ?, (SELECT version FROM content_import))`,
+    [id, quizSetId, chapterId, startedAt, questions.length, JSON.stringify(optionOrders)],
   );
 }
 

@@ -9,7 +9,7 @@ export async function loadCatalog(driver: SqlDriver): Promise<Catalog> {
     ),
     quizSets: await driver.runQuery<QuizSet>(
       `SELECT id, chapter_id AS chapterId, topic_id AS topicId, title,
-        json_array_length(question_ids) AS questionCount
+        question_count AS questionCount
       FROM quiz_set ORDER BY sort_order`,
     ),
   };

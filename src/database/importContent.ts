@@ -51,24 +51,30 @@ function buildCardCommand(cards: BuiltInCard[], { isoTime }: Moment): SqlCommand
   };
 }
 
-function buildQuizCommands(contents: ChapterContent[]): SqlCommand[] {
+function buildQuizCommands(contents: ChapterContent[], version: number): SqlCommand[] {
   const quizSets = contents.flatMap(content => content.quizSets);
   const questions = contents.flatMap(content => content.questions);
   const questionsByQuizSet = groupBy(questions, question => question.quizSetId);
   return [
     {
-      sql: buildUpsertSql('quiz_set', 'id, chapter_id, topic_id, title, sort_order, question_ids'),
+      sql: buildUpsertSql(
+        'quiz_set',
+        'id, chapter_id, topic_id, title, sort_order, question_count',
+      ),
       parameterRows: quizSets.map(({ id, chapterId, topicId, title }, index) => {
-        const questionIds = (questionsByQuizSet.get(id) ?? []).map(question => question.id);
-        return [id, chapterId, topicId, title, index, JSON.stringify(questionIds)];
+        const questionCount = questionsByQuizSet.get(id)?.length ?? 0;
+        return [id, chapterId, topicId, title, index, questionCount];
       }),
     },
+    createCommand(
+      'DELETE FROM question WHERE content_version NOT IN (SELECT content_version FROM test_attempt)',
+    ),
     {
-      sql: buildUpsertSql(
-        'question',
-        'id, quiz_set_id, chapter_id, card_id, stem, options, correct_index, explanation',
-      ),
-      parameterRows: questions.map(question => [
+      sql: `INSERT INTO question (content_version, sort_order, id, quiz_set_id, chapter_id, card_id,
+        stem, options, correct_index, explanation) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+      parameterRows: questions.map((question, index) => [
+        version,
+        index,
         question.id,
         question.quizSetId,
         question.chapterId,
@@ -84,7 +90,7 @@ function buildQuizCommands(contents: ChapterContent[]): SqlCommand[] {
 
 /**
  * Imports `source` if it is newer than the stored content. The rows and the version are one
- * transaction. Built-in rows are updated by id; nothing is deleted and no user data is written.
+ * transaction. Built-in rows are updated by id; no card is deleted and no user data is written.
  */
 export async function importContent(
   driver: SqlDriver,
@@ -107,7 +113,7 @@ export async function importContent(
     ...buildChapterCommands(contents),
     buildCardCommand(cards, moment),
     buildSearchIndexCommand(cards.filter(card => !overriddenIds.has(card.id))),
-    ...buildQuizCommands(contents),
+    ...buildQuizCommands(contents, source.version),
     createCommand('REPLACE INTO content_import (id, version) VALUES (1, ?)', [source.version]),
   ]);
 }

@@ -1,5 +1,4 @@
 import type { Question } from '../domain/content';
-import { queryRequiredRow } from './sql';
 import type { SqlDriver } from './sqlDriver';
 
 interface QuestionRow {
@@ -26,22 +25,17 @@ function mapQuestionRow(row: QuestionRow): Question {
   };
 }
 
-/** Returns questions in the order of `questionIds`. */
-export async function loadQuestions(driver: SqlDriver, questionIds: string[]): Promise<Question[]> {
+/** Without `contentVersion`, returns the questions of the current content. */
+export async function listQuestions(
+  driver: SqlDriver,
+  quizSetId: string,
+  contentVersion?: number,
+): Promise<Question[]> {
   const rows = await driver.runQuery<QuestionRow>(
-    `SELECT question.*
-    FROM json_each(?) AS requested CROSS JOIN question ON question.id = requested.value
-    ORDER BY requested.key`,
-    [JSON.stringify(questionIds)],
+    `SELECT * FROM question
+    WHERE content_version = coalesce(?, (SELECT version FROM content_import)) AND quiz_set_id = ?
+    ORDER BY sort_order`,
+    [contentVersion ?? null, quizSetId],
   );
   return rows.map(mapQuestionRow);
-}
-
-export async function listQuestions(driver: SqlDriver, quizSetId: string): Promise<Question[]> {
-  const row = await queryRequiredRow<{ question_ids: string }>(
-    driver,
-    'SELECT question_ids FROM quiz_set WHERE id = ?',
-    [quizSetId],
-  );
-  return loadQuestions(driver, JSON.parse(row.question_ids));
 }

@@ -113,3 +113,11 @@ test('a dropped question stays in the open attempt and is absent from the next',
   expect((await takeQuiz(updatedApp, 's-1-2', 0)).answers).toHaveLength(4);
   expect((await takeQuiz(updatedApp, 's-1-2', 0)).answers).toHaveLength(3);
 });
+
+test('a finished attempt keeps its questions as they were asked', async () => {
+  const attempt = await takeQuiz(app, 's-1-1', 2);
+
+  const { repository } = await updateContent(createCorrectedChapter());
+
+  expect(await repository.loadAttempt(attempt.id)).toEqual(attempt);
+});

@@ -84,25 +84,29 @@ export const initialSchema = [
     WHERE card_id = NEW.id;
   END`,
 
-  // A question that newer content drops leaves `question_ids` but keeps its row for old attempts.
   `CREATE TABLE quiz_set (
     id TEXT PRIMARY KEY,
     chapter_id INTEGER NOT NULL REFERENCES chapter,
     topic_id TEXT NOT NULL REFERENCES topic,
     title TEXT NOT NULL,
     sort_order INTEGER NOT NULL,
-    question_ids TEXT NOT NULL
+    question_count INTEGER NOT NULL
   ) STRICT`,
 
+  // Rows are kept per content version, so that an attempt always shows the questions as they were
+  // asked, even after newer content rewords, reorders or drops them.
   `CREATE TABLE question (
-    id TEXT PRIMARY KEY,
+    content_version INTEGER NOT NULL,
     quiz_set_id TEXT NOT NULL REFERENCES quiz_set,
+    sort_order INTEGER NOT NULL,
+    id TEXT NOT NULL,
     chapter_id INTEGER NOT NULL REFERENCES chapter,
     card_id TEXT NOT NULL REFERENCES card,
     stem TEXT NOT NULL,
     options TEXT NOT NULL,
     correct_index INTEGER NOT NULL CHECK (correct_index BETWEEN 0 AND 3),
-    explanation TEXT
+    explanation TEXT,
+    PRIMARY KEY (content_version, quiz_set_id, sort_order)
   ) STRICT`,
 
   // `finish_order` is null while the attempt is open. Unlike a time, it survives clock changes.
@@ -110,6 +114,7 @@ export const initialSchema = [
     id TEXT PRIMARY KEY,
     quiz_set_id TEXT NOT NULL REFERENCES quiz_set,
     chapter_id INTEGER NOT NULL REFERENCES chapter,
+    content_version INTEGER NOT NULL,
     started_at TEXT NOT NULL,
     finished_at TEXT,
     finished_day INTEGER,
@@ -117,7 +122,7 @@ export const initialSchema = [
     correct_count INTEGER NOT NULL DEFAULT 0,
     question_count INTEGER NOT NULL,
     elapsed_ms INTEGER NOT NULL DEFAULT 0,
-    questions TEXT NOT NULL,
+    option_orders TEXT NOT NULL,
     answers TEXT NOT NULL DEFAULT '[]'
   ) STRICT`,
   'CREATE UNIQUE INDEX open_test_attempt ON test_attempt (quiz_set_id) WHERE finish_order IS NULL',
