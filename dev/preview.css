@@ -81,6 +81,8 @@ h2 {
   top: 24px;
   left: 50%;
   z-index: 10000;
+  box-sizing: border-box;
+  width: min(358px, 100% - 32px);
   padding: 12px 16px;
   border-radius: 12px;
   background: var(--dark);
