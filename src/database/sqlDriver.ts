@@ -8,7 +8,7 @@ export interface SqlCommand {
   parameterRows: SqlValue[][];
 }
 
-/** The only platform-specific part of the database. */
+/** The only platform-specific part of the database. The repository never overlaps its calls. */
 export interface SqlDriver {
   /** Opens the connection with foreign keys enforced, closing a previous one first. */
   openConnection(): Promise<void>;

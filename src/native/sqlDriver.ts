@@ -14,14 +14,6 @@ function closeOrphanedConnection(): void {
 
 export function createSqlDriver(): SqlDriver {
   let connection: NitroSQLiteConnection | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** The library queues statements but not `close`, which throws while a statement is pending. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
 
   function getConnection(): NitroSQLiteConnection {
     if (connection === null) {
@@ -31,27 +23,26 @@ export function createSqlDriver(): SqlDriver {
   }
 
   return {
-    openConnection: () =>
-      enqueueOperation(async () => {
-        connection?.close();
-        connection = null;
-        closeOrphanedConnection();
-        connection = open({ name: DATABASE_NAME });
-        // This pragma has no effect inside a transaction, so it cannot be part of a batch.
-        await connection.executeAsync('PRAGMA foreign_keys = ON');
-      }),
+    async openConnection() {
+      connection?.close();
+      connection = null;
+      closeOrphanedConnection();
+      connection = open({ name: DATABASE_NAME });
+      // This pragma has no effect inside a transaction, so it cannot be part of a batch.
+      await connection.executeAsync('PRAGMA foreign_keys = ON');
+      // Older Android versions give SQLite no writable directory for temporary files.
+      await connection.executeAsync('PRAGMA temp_store = MEMORY');
+    },
 
-    runQuery: <Row>(sql: string, parameters?: SqlValue[]) =>
-      enqueueOperation(async () => {
-        const { rows } = await getConnection().executeAsync(sql, parameters);
-        return rows._array as Row[];
-      }),
+    async runQuery<Row>(sql: string, parameters?: SqlValue[]) {
+      const { rows } = await getConnection().executeAsync(sql, parameters);
+      return rows._array as Row[];
+    },
 
-    runBatch: commands =>
-      enqueueOperation(async () => {
-        await getConnection().executeBatchAsync(
-          commands.map(({ sql, parameterRows }) => ({ query: sql, params: parameterRows })),
-        );
-      }),
+    async runBatch(commands) {
+      await getConnection().executeBatchAsync(
+        commands.map(({ sql, parameterRows }) => ({ query: sql, params: parameterRows })),
+      );
+    },
   };
 }
