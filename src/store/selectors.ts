@@ -6,6 +6,10 @@ export const selectCatalog = (state: RootState) => state.library.catalog;
 export const selectSettings = (state: RootState) => state.settings;
 export const selectToday = (state: RootState) => state.progress.today;
 
+export function selectIsWritePending({ writes }: RootState, key: string): boolean {
+  return writes.pendingKeys.includes(key);
+}
+
 export function selectIsSnapshotCurrent({ progress, writes }: RootState): boolean {
   return progress.revision === writes.revision;
 }

@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { TestAttempt } from '../../domain/attempt';
 import type { Card } from '../../domain/card';
-import { removeCard, type CardSession, type SessionCursor } from '../../domain/session';
+import {
+  isSessionComplete,
+  removeCard,
+  type CardSession,
+  type SessionCursor,
+} from '../../domain/session';
 
 export interface ActiveTest {
   attempt: TestAttempt;
@@ -42,7 +47,8 @@ export const sessionSlice = createSlice({
       return { ...initialState, test, cards };
     },
     setCursor({ cardSession }, { payload: cursor }: PayloadAction<SessionCursor>) {
-      if (cardSession) {
+      // Completing deletes the saved session, so a move that commits afterwards saved nothing.
+      if (cardSession && !isSessionComplete(cardSession)) {
         cardSession.cursor = cursor;
       }
     },

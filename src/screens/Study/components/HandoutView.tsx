@@ -4,7 +4,7 @@ import { View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-n
 import { Button } from '../../../components/atoms/Button';
 import type { Card } from '../../../domain/card';
 import { useAppDispatch } from '../../../store/hooks';
-import { markCardSeen, moveToPosition } from '../../../store/thunks/studyCards';
+import { markCardSeen, moveToPosition, saveScrollPosition } from '../../../store/thunks/studyCards';
 import { layout, spacing } from '../../../theme';
 import type { CardViewProps } from '../types';
 import { HandoutItem } from './HandoutItem';
@@ -33,7 +33,7 @@ const HandoutList = memo(({ cards, initialPosition }: HandoutListProps) => {
     });
     if (topIndex !== -1 && topIndex !== topIndexRef.current) {
       topIndexRef.current = topIndex;
-      dispatch(moveToPosition(topIndex));
+      dispatch(saveScrollPosition(topIndex));
     }
   }
 
