@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { playCard } from '../../store/thunks/playCard';
 import { prepareSpeech } from '../../store/thunks/speech';
+import { selectIsLeavingCard } from '../../store/thunks/studyCards';
 import { useIsScreenActive } from '../useIsScreenActive';
 
 export interface SpeechOptions {
@@ -17,8 +18,10 @@ export interface SpeechOptions {
 /** Drives a Speak button. Speech stops if the text changes or the screen stops being active. */
 export function useSpeech({ front, back, onReveal, isSuspended = false }: SpeechOptions) {
   const dispatch = useAppDispatch();
-  const canSpeak = useIsScreenActive() && !isSuspended;
   const [isSpeaking, setIsSpeaking] = useState(false);
+  // The text changes only when a move commits, but the speech must stop at the tap.
+  const isInterrupted = useAppSelector(state => isSpeaking && selectIsLeavingCard(state));
+  const canSpeak = useIsScreenActive() && !isSuspended && !isInterrupted;
   const handleReveal = useEffectEvent(() => onReveal?.());
 
   useEffect(() => {

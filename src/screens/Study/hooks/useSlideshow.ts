@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/selectors';
 import { playCard } from '../../../store/thunks/playCard';
 import { prepareSpeech } from '../../../store/thunks/speech';
-import { moveToPosition } from '../../../store/thunks/studyCards';
+import { moveToPosition, selectIsLeavingCard } from '../../../store/thunks/studyCards';
 import { setKeepAwake } from '../../../store/thunks/system';
 
 interface SlideshowOptions {
@@ -24,6 +24,7 @@ export function useSlideshow({
 }: SlideshowOptions) {
   const dispatch = useAppDispatch();
   const { slideshowSeconds, isSlideshowSpoken } = useAppSelector(selectSettings);
+  const isLeavingCard = useAppSelector(selectIsLeavingCard);
   const isScreenActive = useIsScreenActive();
   const [isPlaying, setIsPlaying] = useState(!startsPaused);
   // Remembered, so that the notice appears once rather than on every slide.
@@ -43,7 +44,7 @@ export function useSlideshow({
   }, [dispatch, isPlaying]);
 
   useEffect(() => {
-    if (!isPlaying) {
+    if (!isPlaying || isLeavingCard) {
       return;
     }
     const controller = new AbortController();
@@ -67,7 +68,16 @@ export function useSlideshow({
 
     playSlide();
     return () => controller.abort();
-  }, [dispatch, isPlaying, front, back, position, slideshowSeconds, isSlideshowSpoken]);
+  }, [
+    dispatch,
+    isPlaying,
+    isLeavingCard,
+    front,
+    back,
+    position,
+    slideshowSeconds,
+    isSlideshowSpoken,
+  ]);
 
   return { isPlaying, setIsPlaying };
 }
