@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-/** Wraps `action` to ignore calls while it is pending, so a double tap opens one system sheet. */
+/** Wraps `action` to ignore calls while it is pending, so that a double tap runs it once. */
 export function useExclusiveAction(action: () => Promise<void>): () => Promise<void> {
   const isPendingRef = useRef(false);
   return async () => {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/molecules/ChoiceRow';
 import { FooterButton } from '../../../components/templates/FooterBar';
 import { getAt } from '../../../domain/collections';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSettings } from '../../../store/selectors';
 import { saveSettings } from '../../../store/thunks/settings';
@@ -25,11 +26,12 @@ export function SlideshowView({ session: { cursor }, cards, startsPaused }: Slid
   const { isRevealed, revealBack } = useRevealState(cursor);
   const { position } = cursor;
   const card = getAt(cards, position);
+  const turnCard = useExclusiveAction(revealAndMarkSeen);
   const { isPlaying, setIsPlaying } = useSlideshow({
     card,
     position,
     startsPaused,
-    onReveal: revealAndMarkSeen,
+    onReveal: turnCard,
   });
 
   async function revealAndMarkSeen(): Promise<void> {
@@ -47,7 +49,7 @@ export function SlideshowView({ session: { cursor }, cards, startsPaused }: Slid
   return (
     <>
       <SessionProgress mode="slideshow" position={position} total={cards.length} />
-      <Flashcard key={card.id} card={card} isRevealed={isRevealed} onReveal={revealAndMarkSeen} />
+      <Flashcard key={card.id} card={card} isRevealed={isRevealed} onReveal={turnCard} />
       <View style={layout.column}>
         <ChoiceRow
           role="checkbox"
@@ -61,7 +63,7 @@ export function SlideshowView({ session: { cursor }, cards, startsPaused }: Slid
         speech={{
           front: card.front,
           back: card.back,
-          onReveal: revealAndMarkSeen,
+          onReveal: turnCard,
           isSuspended: isPlaying,
         }}
         onInterrupt={() => setIsPlaying(false)}
