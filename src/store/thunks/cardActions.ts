@@ -1,8 +1,15 @@
 import { formatShareText, sanitizeComment, type Card } from '../../domain/card';
-import type { AsyncAppThunk } from '../createAppStore';
+import type { AsyncAppThunk, RootState } from '../createAppStore';
+import { selectIsWritePending } from '../selectors';
 import { updateSessionCard } from '../slices/session';
 import { showError } from '../slices/toast';
 import { runWrite, type WriteThunk } from './runWrite';
+
+const COMMENT_KEY = 'comment';
+
+export function selectIsSavingComment(state: RootState): boolean {
+  return selectIsWritePending(state, COMMENT_KEY);
+}
 
 export function setFavourite(id: string, isFavourite: boolean): WriteThunk {
   return runWrite(`favourite:${id}`, async (dispatch, _getState, { repository }) => {
@@ -19,7 +26,7 @@ export function setFlagged(id: string, isFlagged: boolean): WriteThunk {
 }
 
 export function saveComment(id: string, typedText: string): WriteThunk {
-  return runWrite(`comment:${id}`, async (dispatch, _getState, { repository }) => {
+  return runWrite(COMMENT_KEY, async (dispatch, _getState, { repository }) => {
     const comment = sanitizeComment(typedText);
     await repository.setComment(id, comment);
     dispatch(updateSessionCard({ id, comment }));

@@ -2,7 +2,8 @@ import type { Card, CardEdit } from '../../domain/card';
 import { validateImage } from '../../domain/cardValidation';
 import { getAt } from '../../domain/collections';
 import type { CardProgress } from '../../domain/mastery';
-import type { AppThunk, AsyncAppThunk } from '../createAppStore';
+import type { AppThunk, AsyncAppThunk, RootState } from '../createAppStore';
+import { selectIsWritePending } from '../selectors';
 import { removeSessionCard, updateSessionCard } from '../slices/session';
 import { showNotice } from '../slices/toast';
 import { runWrite, type WriteThunk } from './runWrite';
@@ -22,6 +23,10 @@ export type ImageChoice =
   | { status: 'refused'; reason: string }
   | { status: 'cancelled' }
   | { status: 'denied' };
+
+export function selectIsSavingCard(state: RootState): boolean {
+  return selectIsWritePending(state, EDIT_KEY);
+}
 
 export function createCardId(): AppThunk<string> {
   return (_dispatch, _getState, { random }) => random.createId();

@@ -6,10 +6,13 @@ import {
   type CardDraft,
   type CardTextField,
 } from '../../../domain/cardValidation';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsSavingCard } from '../../../store/thunks/editCard';
 
 const TEXT_FIELDS: CardTextField[] = ['front', 'back', 'comment'];
 
 export function useCardForm(initialDraft: CardDraft) {
+  const isSaving = useAppSelector(selectIsSavingCard);
   const [savedDraft, setSavedDraft] = useState(initialDraft);
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -36,6 +39,8 @@ export function useCardForm(initialDraft: CardDraft) {
     return {
       ref: inputRefs[field],
       multiline: true,
+      // Text typed during a save would be lost when the form closes.
+      editable: !isSaving,
       value: draft[field],
       errorMessage: isErrorVisible ? errors[field] : null,
       onChangeText: (text: string) => updateDraft({ [field]: text }),

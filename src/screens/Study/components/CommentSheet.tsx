@@ -6,8 +6,8 @@ import { TextField } from '../../../components/molecules/TextField';
 import { BottomSheet } from '../../../components/organisms/BottomSheet';
 import type { Card } from '../../../domain/card';
 import { validateTextField } from '../../../domain/cardValidation';
-import { useAppDispatch } from '../../../store/hooks';
-import { saveComment } from '../../../store/thunks/cardActions';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { saveComment, selectIsSavingComment } from '../../../store/thunks/cardActions';
 import { layout } from '../../../theme';
 
 interface CommentSheetProps {
@@ -17,6 +17,7 @@ interface CommentSheetProps {
 
 export function CommentSheet({ card, onClose }: CommentSheetProps) {
   const dispatch = useAppDispatch();
+  const isSaving = useAppSelector(selectIsSavingComment);
   const savedText = card.comment ?? '';
   const [text, setText] = useState(savedText);
   // The question is asked inside the sheet, because a dialog would be a second modal.
@@ -66,6 +67,7 @@ export function CommentSheet({ card, onClose }: CommentSheetProps) {
           placeholder="Shown with this card's answer"
           multiline
           autoFocus
+          editable={!isSaving}
           value={text}
           onChangeText={setText}
           errorMessage={errorMessage}
