@@ -34,6 +34,16 @@ body {
   visibility: hidden;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* The offset keeps the browser's focus ring from covering the red border of an invalid field. */
+:is(input, textarea):focus-visible {
+  outline-offset: 3px;
+}
+
 .message {
   margin: auto;
   padding: 24px;
