@@ -10,6 +10,8 @@ const MARGINS = { top: 12, right: 10, bottom: 26, left: 42 };
 const LABEL_GAP = 8;
 const MAX_SPAN_WITHOUT_YEAR = 180;
 const HALF_DATE_LABEL_WIDTH = 32;
+/** A glyph can extend past the end of its text, where the canvas would clip it. */
+const GLYPH_OVERHANG = 2;
 
 export interface Axes {
   firstDay: EpochDay;
@@ -57,7 +59,7 @@ export function ChartAxes({ axes, width }: { axes: Axes; width: number }) {
         return (
           <ChartLabel
             key={day}
-            x={isAtRightEdge ? width : scaleX(day)}
+            x={isAtRightEdge ? width - GLYPH_OVERHANG : scaleX(day)}
             y={CHART_HEIGHT - LABEL_GAP}
             anchor={isAtRightEdge ? 'end' : 'middle'}
             text={formatDay(day, datePattern)}
