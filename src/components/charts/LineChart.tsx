@@ -5,6 +5,8 @@ import { ChartCanvas } from './ChartCanvas';
 import { findNearestIndex } from './scales';
 
 const MIN_WIDTH_PER_LARGE_MARKER = 12;
+const SMALL_MARKER_RADIUS = 2;
+const LARGE_MARKER_RADIUS = 3.5;
 
 export interface LinePoint {
   /** A position on the date axis; may be fractional. */
@@ -41,7 +43,7 @@ export function LineChart({
   function renderContent(width: number) {
     const positions = positionPoints(width);
     const selected = selectedIndex === undefined ? undefined : positions[selectedIndex];
-    const markerRadius = width / points.length < MIN_WIDTH_PER_LARGE_MARKER ? 2 : 3.5;
+    const isDense = width / points.length < MIN_WIDTH_PER_LARGE_MARKER;
     return (
       <>
         <ChartAxes axes={axes} width={width} />
@@ -62,7 +64,8 @@ export function LineChart({
               key={index}
               cx={x}
               cy={y}
-              r={markerRadius}
+              // At the small radius, the stroke would fill a hollow marker.
+              r={isDense && marker === 'solid' ? SMALL_MARKER_RADIUS : LARGE_MARKER_RADIUS}
               fill={marker === 'hollow' ? colors.surface : lineColor}
               stroke={lineColor}
               strokeWidth={1.5}
