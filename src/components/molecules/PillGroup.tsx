@@ -7,7 +7,7 @@ import type { SelectorProps } from './selectorProps';
 
 export function PillGroup<Value extends string>(props: SelectorProps<Value>) {
   return (
-    <Row wraps gap="xs" role="radiogroup" aria-label={props.label}>
+    <Row wraps gap="xs" role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(option => {
         const isSelected = option === props.value;
         return (
@@ -34,9 +34,10 @@ export function PillGroup<Value extends string>(props: SelectorProps<Value>) {
 }
 
 const styles = StyleSheet.create({
+  // Each pill's touch target is taller than the pill, which already separates the lines.
+  group: { rowGap: spacing.none },
   pill: {
-    paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,
