@@ -1,15 +1,9 @@
 import { AppText } from '../../../components/atoms/AppText';
 import { Button } from '../../../components/atoms/Button';
 import { Column } from '../../../components/atoms/Flex';
-import { Note } from '../../../components/molecules/Note';
 import { PillGroup } from '../../../components/molecules/PillGroup';
 import { Section } from '../../../components/molecules/Section';
-import {
-  CARD_FILTER_LABELS,
-  CARD_FILTERS,
-  EMPTY_LIST_MESSAGES,
-  type CardFilter,
-} from '../../../domain/card';
+import { CARD_FILTER_LABELS, CARD_FILTERS, type CardFilter } from '../../../domain/card';
 import { formatCount } from '../../../domain/format';
 import { getFilterCount, type CardCounts } from '../../../domain/progress/cardCounts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -34,11 +28,7 @@ export function FilterPicker({ chapterId, counts, filter, onChange }: FilterPick
           value={filter}
           onChange={onChange}
         />
-        {cardCount > 0 ? (
-          <AppText color="caption">{formatCount(cardCount, 'card')}</AppText>
-        ) : (
-          <Note icon="info" tint="blue" text={EMPTY_LIST_MESSAGES[filter]} />
-        )}
+        {cardCount > 0 && <AppText color="caption">{formatCount(cardCount, 'card')}</AppText>}
         {filter === 'own' && (
           <Button
             label="Add card"

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Column } from '../../../components/atoms/Flex';
 import { Note } from '../../../components/molecules/Note';
@@ -6,6 +7,7 @@ import { PillGroup } from '../../../components/molecules/PillGroup';
 import { Section } from '../../../components/molecules/Section';
 import { FooterBar, FooterButton } from '../../../components/templates/FooterBar';
 import { ScrollContent } from '../../../components/templates/ScrollContent';
+import { EMPTY_LIST_MESSAGES } from '../../../domain/card';
 import { getById } from '../../../domain/collections';
 import { getFilterCount } from '../../../domain/progress/cardCounts';
 import type { ProgressReport } from '../../../domain/progress/report';
@@ -13,6 +15,7 @@ import { listQuizProgress } from '../../../domain/progress/topicProgress';
 import { STUDY_MODE_LABELS, STUDY_MODES, type StudyMode } from '../../../domain/session';
 import { useLaunchStudy } from '../../../hooks/connected/useLaunchStudy';
 import { startFilteredCards } from '../../../store/thunks/startCards';
+import { layout } from '../../../theme';
 import type { StackParams } from '../../../types/routes';
 import { findSelectedQuiz, MODE_DESCRIPTIONS } from '../helpers';
 import { ChapterSummary } from './ChapterSummary';
@@ -37,6 +40,7 @@ export function StudySetup({ report, params }: StudySetupProps) {
   const { counts } = chapter ?? report;
   const quizzes = useMemo(() => (chapter ? listQuizProgress(chapter) : []), [chapter]);
   const quiz = mode === 'test' ? findSelectedQuiz(quizzes, chosenQuizId) : undefined;
+  const isFilterEmpty = mode !== 'test' && getFilterCount(counts, filter) === 0;
 
   return (
     <>
@@ -69,12 +73,18 @@ export function StudySetup({ report, params }: StudySetupProps) {
         )}
       </ScrollContent>
       <FooterBar isAboveTabBar>
+        {/* Pinned, so that a short screen never shows a disabled Start without its reason. */}
+        {isFilterEmpty && (
+          <View style={layout.column}>
+            <Note icon="info" tint="blue" text={EMPTY_LIST_MESSAGES[filter]} />
+          </View>
+        )}
         {quiz && <QuizButtons quiz={quiz} />}
         {mode !== 'test' && (
           <FooterButton
             label="Start"
             icon="play"
-            disabled={getFilterCount(counts, filter) === 0}
+            disabled={isFilterEmpty}
             onPress={() => launchStudy(startFilteredCards(mode, { chapterId, filter }))}
           />
         )}
