@@ -4,11 +4,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'secondaryOnPage' | 'danger';
 
 const VARIANT_COLORS: Record<ButtonVariant, { backgroundColor: string; color: ColorName }> = {
   primary: { backgroundColor: colors.lime, color: 'dark' },
   secondary: { backgroundColor: colors.quiet, color: 'heading' },
+  // The quiet fill is indistinguishable from the page's background.
+  secondaryOnPage: { backgroundColor: colors.outline, color: 'heading' },
   danger: { backgroundColor: tints.red, color: 'red' },
 };
 

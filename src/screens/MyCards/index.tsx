@@ -45,7 +45,7 @@ export function MyCards({ navigation }: ScreenProps<'MyCards'>) {
                 <FooterButton
                   label="Study"
                   icon="play"
-                  variant="secondary"
+                  variant="secondaryOnPage"
                   onPress={() =>
                     navigation.navigate('ChapterDetail', { chapterId: null, filter: 'own' })
                   }
