@@ -22,7 +22,7 @@ function getRoute(outcome: LaunchOutcome): Route {
 }
 
 /** Returns a function that starts or resumes a session and then opens the screen for it. */
-export function useLaunchStudy(method: 'push' | 'replace' = 'push') {
+export function useLaunchStudy(method: 'push' | 'replace' | 'popTo' = 'push') {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const currentRoute = useRoute();

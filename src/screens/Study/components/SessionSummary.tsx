@@ -9,7 +9,7 @@ import { describeCompletedSession } from '../helpers';
 
 export function SessionSummary({ session }: { session: CardSession }) {
   const goBack = useGoBack();
-  const launchStudy = useLaunchStudy('replace');
+  const launchStudy = useLaunchStudy('popTo');
   return (
     <>
       <ScrollContent>
