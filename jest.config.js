@@ -4,6 +4,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@reduxjs',
   '@sayem314',
+  '@shopify/flash-list',
   'immer',
   'lucide-react-native',
   'react-redux',
@@ -13,6 +14,7 @@ const untranspiledPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
