@@ -63,8 +63,9 @@ export function suggestNextStudy(
 ): Suggestion | null {
   const weakestFirst = [...ranking.ranked].reverse();
   const chapters = [...weakestFirst, ...ranking.unranked];
+  const chaptersWithOpenTests = chapters.filter(chapter => chapter.openTests.length > 0);
   return (
-    suggestQuiz(chapters, 'unfinishedTest', quiz => quiz.openTest !== null) ??
+    suggestQuiz(chaptersWithOpenTests, 'unfinishedTest', quiz => quiz.openTest !== null) ??
     suggestCards(chapters, { group: 'missed' }, today) ??
     suggestQuiz(chapters, 'untakenQuiz', quiz => quiz.tests === null && quiz.counts.new === 0) ??
     // Cards already seen today wait until after the new ones, so that a day's study moves forward.
