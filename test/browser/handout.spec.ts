@@ -27,18 +27,22 @@ async function getTopCardOffset(page: Page) {
   return (await getBounds(getTopCard(page))).y - listBounds.y;
 }
 
+/** Returns the distance scrolled. The list recycles rows, so one script both finds and scrolls. */
+function scrollTowardsTopCard(page: Page) {
+  return page.getByTestId('handout-list').evaluate((list, front) => {
+    const card = [...list.querySelectorAll('button')].find(row => row.innerText.startsWith(front));
+    const distance = card
+      ? Math.trunc(card.getBoundingClientRect().top - list.getBoundingClientRect().top)
+      : list.clientHeight / 2;
+    list.scrollTop += distance;
+    return Math.abs(distance);
+  }, orderedCards[TOP_CARD_INDEX].front);
+}
+
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
   await startSession(page, 'Blood', 'Handout');
-  await page.getByTestId('handout-list').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 300);
-    expect(await getTopCard(page).isVisible()).toBe(true);
-  }).toPass({ intervals: [100] });
-  await expect(async () => {
-    await getTopCard(page).evaluate(card => card.scrollIntoView());
-    expect(Math.abs(await getTopCardOffset(page))).toBeLessThan(1);
-  }).toPass();
+  await expect.poll(() => scrollTowardsTopCard(page), { intervals: [100] }).toBe(0);
   await expectPosition(page, 'Handout', TOP_CARD_INDEX + 1);
 });
 

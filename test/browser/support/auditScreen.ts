@@ -55,6 +55,10 @@ export async function auditCurrentState(page: Page, name: string): Promise<void>
         .poll(() => page.evaluate(findLayoutViolations), `layout at width ${viewport.width}`)
         .toEqual([]);
     }
+    // An overlay's tap guard briefly disables its controls, which axe would report as unfocusable.
+    await expect(
+      page.getByRole('button', { name: /^(Close|Cancel)$/, disabled: true }),
+    ).toBeHidden();
     expect.soft(await findAxeViolations(page), 'axe violations').toEqual([]);
   });
 }
