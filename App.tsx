@@ -11,6 +11,7 @@ import { ErrorState } from './src/components/molecules/ErrorState';
 import { LoadingBlocks } from './src/components/molecules/LoadingBlocks';
 import { ToastHost } from './src/components/organisms/Toast';
 import { useDateRefresh } from './src/hooks/connected/useDateRefresh';
+import { ModalStateProvider } from './src/hooks/useIsModalOpen';
 import { ReducedMotionProvider } from './src/hooks/useReducedMotion';
 import { RootTabs } from './src/navigation/RootTabs';
 import type { Services } from './src/services';
@@ -76,9 +77,11 @@ export default function App({ services }: { services: Services }) {
         <FullScreenErrorBoundary>
           <Provider store={store}>
             <ReducedMotionProvider>
-              <ConnectedToastHost>
-                <Startup />
-              </ConnectedToastHost>
+              <ModalStateProvider>
+                <ConnectedToastHost>
+                  <Startup />
+                </ConnectedToastHost>
+              </ModalStateProvider>
             </ReducedMotionProvider>
           </Provider>
         </FullScreenErrorBoundary>

@@ -1,7 +1,7 @@
 import { allChapters } from '../../content/allChapters';
 import { countCards } from '../../src/domain/progress/cardCounts';
 import { advanceCursor, createCardSession } from '../../src/domain/session';
-import { launchApp } from '../../test/storage/headlessApp';
+import { launchApp } from '../../test/support/headlessApp';
 import { simulateLearner } from './simulateLearner';
 import { writeHistory } from './writeHistory';
 

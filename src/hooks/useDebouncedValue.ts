@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DEBOUNCE_MS = 300;
+export const DEBOUNCE_MS = 300;
 
 /** Returns `value` once it has been unchanged for `DEBOUNCE_MS`. */
 export function useDebouncedValue<Value>(value: Value): Value {

@@ -1,4 +1,5 @@
 import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { MAX_TEXT_SCALE } from '../theme';
 
 /**
  * Returns the style for an item of a wrapping row. `minWidth` grows with the system's text size,
@@ -6,5 +7,5 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
  */
 export function useWrappingStyle(minWidth: number): ViewStyle {
   const { fontScale } = useWindowDimensions();
-  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale };
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * Math.min(fontScale, MAX_TEXT_SCALE) };
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/atoms/AppText';
 import { Icon } from '../components/atoms/Icon';
 import { TapGuard } from '../components/atoms/TapGuard';
@@ -15,6 +15,9 @@ const SCREENS_WITHOUT_TAB_BAR: string[] = [
   'TestResults',
   'CardEditor',
 ] satisfies (keyof StackParams)[];
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Takes its own space beneath the screens, and owns the bottom safe-area inset for all of them. */
 export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -53,7 +56,7 @@ export function CapsuleTabBar({ state, navigation, insets }: BottomTabBarProps) 
             return (
               <Touchable
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-label={name}
                 aria-selected={isActive}
                 onPress={() => selectTab(index)}

@@ -8,6 +8,9 @@ export const fonts = {
   bold: 'BricolageGrotesque-Bold',
 };
 
+/** Text follows the system's size setting up to 200%, the enlargement that WCAG asks for. */
+export const MAX_TEXT_SCALE = 2;
+
 export const textVariants = {
   figure: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 30, color: colors.heading },
   pageTitle: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, color: colors.heading },

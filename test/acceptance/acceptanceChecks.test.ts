@@ -23,7 +23,7 @@ import {
   startSession,
   takeTest,
 } from '../support/userFlows';
-import { launchApp } from '../storage/headlessApp';
+import { launchApp } from '../support/headlessApp';
 
 const [cell, nervousSystem, blood] = [2, 9, 12].map(id =>
   allChapters.find(({ chapter }) => chapter.id === id),

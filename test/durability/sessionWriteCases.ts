@@ -27,6 +27,11 @@ async function openDashboardWithMissedCard() {
   await returnToTab('Dashboard');
 }
 
+async function openChapterProgress() {
+  await openChapter('Chapter 1');
+  await pressControl('Your progress');
+}
+
 const LAUNCH_CASES: WriteCase[] = [
   {
     name: 'starting a session',
@@ -60,12 +65,39 @@ const LAUNCH_CASES: WriteCase[] = [
   },
   {
     name: 'starting a work group',
-    prepareScreen: async () => {
-      await openChapter('Chapter 1');
-      await pressControl('Your progress');
-    },
+    prepareScreen: openChapterProgress,
     findControl: () => waitForControl('New'),
     expectedText: 'Learning, 1 of 8',
+  },
+  {
+    name: "starting a chapter's first test",
+    prepareScreen: openChapterProgress,
+    findControl: () => waitForControl('Take a test'),
+    expectedText: 'Test, 1 of 4',
+  },
+  {
+    name: "starting a topic's quiz",
+    prepareScreen: openChapterProgress,
+    findControl: async () => {
+      await pressControl(/^Topic 1-1,/);
+      return waitForControl('Take the quiz');
+    },
+    expectedText: 'Test, 1 of 4',
+  },
+  {
+    name: 'starting from the empty dashboard',
+    prepareScreen: () => returnToTab('Dashboard'),
+    findControl: () => waitForControl('Start studying'),
+    expectedText: 'Learning, 1 of 8',
+  },
+  {
+    name: 'starting the cards of a dashboard tile',
+    prepareScreen: async () => {
+      await openDashboardWithMissedCard();
+      await pressControl('Cards seen: 1');
+    },
+    findControl: () => waitForControl('Start'),
+    expectedText: 'Learning, 1 of 1',
   },
   {
     name: 'starting a test',

@@ -2,7 +2,7 @@ import { buildScoreSeries } from '../../src/domain/progress/scoreSeries';
 import { TIME_RANGES } from '../../src/domain/progress/timeRange';
 import { listTopicProgress } from '../../src/domain/progress/topicProgress';
 import { countWorkCards, listWorkCardIds, WORK_GROUPS } from '../../src/domain/progress/workGroups';
-import { loadReport } from '../storage/userActions';
+import { loadReport } from '../support/storeActions';
 import { roundScore } from './replay/expectedPerformance';
 
 export function listIds(items) {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
+import { createSyntheticChapter } from '../support/syntheticChapter';
 
 /**
  * Sized around the thresholds: 20 suggested cards, 10 seen cards to rank, and 8 ranked chapters to

@@ -2,8 +2,8 @@ import { getById } from '../../src/domain/collections';
 import { getMastery } from '../../src/domain/mastery';
 import { countWorkCards } from '../../src/domain/progress/workGroups';
 import { resetProgress } from '../../src/store/thunks/progress';
-import { dispatchWrite, launchApp } from '../storage/headlessApp';
-import { loadReport, rateCards } from '../storage/userActions';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
+import { loadReport, rateCards } from '../support/storeActions';
 import { listChapterCardIds } from './realContent';
 
 const CHAPTER_ID = 9;

@@ -1,7 +1,7 @@
 import { getById } from '../../src/domain/collections';
 import { describeRankingRequirement } from '../../src/domain/progress/ranking';
 import { startQuiz } from '../../src/store/thunks/startTest';
-import { dispatchWrite, launchApp } from '../storage/headlessApp';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
 import {
   answerNextQuestion,
   loadReport,
@@ -9,7 +9,7 @@ import {
   rateCards,
   saveDraft,
   takeQuiz,
-} from '../storage/userActions';
+} from '../support/storeActions';
 import { listIds } from './actualFigures';
 import { getFirstQuizSetId, listChapterCardIds } from './realContent';
 

@@ -1,6 +1,6 @@
 import { formatDay } from '../../src/domain/calendar';
-import { launchApp } from '../storage/headlessApp';
-import { loadReport, rateCards } from '../storage/userActions';
+import { launchApp } from '../support/headlessApp';
+import { loadReport, rateCards } from '../support/storeActions';
 import { listChapterCardIds } from './realContent';
 
 const [cardId] = listChapterCardIds(1);

@@ -1,14 +1,14 @@
 import { allChapters } from '../../content/allChapters';
 import { startSuggestion } from '../../src/store/thunks/startSuggestion';
-import { dispatchWrite, launchApp } from '../storage/headlessApp';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
+import { createSyntheticChapter } from '../support/syntheticChapter';
 import {
   finishActiveTest,
   loadReport,
   masterCards,
   rateActiveCards,
   takeQuiz,
-} from '../storage/userActions';
+} from '../support/storeActions';
 
 test('following only Study next, always correctly, masters every card and takes every quiz', async () => {
   const app = await launchApp();

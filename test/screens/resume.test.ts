@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
-import { rateCards as recordRatings, saveDraft } from '../storage/userActions';
+import { createSyntheticChapter } from '../support/syntheticChapter';
+import { rateCards as recordRatings, saveDraft } from '../support/storeActions';
 import { advanceTimers, renderApp, renderAppAfter, restartApp } from '../support/renderApp';
 import { getCardFront, getControl, getSessionPosition } from '../support/screenQueries';
-import { pressControl, scrollHandout } from '../support/userEvents';
+import { enterText, pressControl, scrollHandout } from '../support/userEvents';
 import {
   addOwnCard,
   openTab,
@@ -179,4 +179,22 @@ describe('on the second of two own cards', () => {
     expect(screen.getByText('Nothing left in this filter')).toBeOnTheScreen();
     expect(getControl('Own cards', 'radio')).toBeChecked();
   });
+});
+
+test('"Nothing left in this filter" disappears once the filter has a card again', async () => {
+  await renderApp();
+  await addOwnCard();
+  await startSession('Learning', { filter: 'Own cards' });
+  await pressControl('Edit');
+  await pressControl('Delete');
+  await pressControl('Delete card');
+  await resumeFromHome();
+  expect(screen.getByText('Nothing left in this filter')).toBeOnTheScreen();
+
+  await pressControl('Add card');
+  await enterText('Front', 'Another front');
+  await enterText('Back', 'Another back');
+  await pressControl('Save');
+
+  expect(screen.queryByText('Nothing left in this filter')).not.toBeOnTheScreen();
 });

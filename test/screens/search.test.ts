@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
+import { createSyntheticChapter } from '../support/syntheticChapter';
 import { advanceTimers, renderApp } from '../support/renderApp';
 import { getControl, getTextContent, listTexts } from '../support/screenQueries';
 import { DEBOUNCE_MS, enterText, pressControl } from '../support/userEvents';

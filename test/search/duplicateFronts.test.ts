@@ -1,4 +1,4 @@
-import { saveDraft } from '../storage/userActions';
+import { saveDraft } from '../support/storeActions';
 import { launchWithFronts, searchFronts } from './searchLibrary';
 
 function checkDuplicate({ repository }, card) {

@@ -1,8 +1,8 @@
 import { allChapters } from '../../content/allChapters';
 import { deleteOwnCard, restoreOriginal } from '../../src/store/thunks/editCard';
-import { dispatchWrite, launchApp } from '../storage/headlessApp';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
-import { saveDraft } from '../storage/userActions';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
+import { createSyntheticChapter } from '../support/syntheticChapter';
+import { saveDraft } from '../support/storeActions';
 import { launchWithFronts, searchCards, searchFronts } from './searchLibrary';
 
 test.each(['myelin', 'toe'])('%j finds exactly the real cards that contain it', async word => {

@@ -1,7 +1,7 @@
 import { parseQuery } from '../../src/domain/search/query';
 import { buildSnippet, highlightText } from '../../src/domain/search/snippet';
-import { launchApp } from '../storage/headlessApp';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
+import { launchApp } from '../support/headlessApp';
+import { createSyntheticChapter } from '../support/syntheticChapter';
 
 /** Launches an app whose built-in cards, `c-1-1-1` onwards, have `fronts` and a neutral back. */
 export function launchWithFronts(fronts: string[]) {

@@ -3,10 +3,10 @@ import { resetProgress } from '../../src/store/thunks/progress';
 import { resumeSession } from '../../src/store/thunks/resume';
 import { restartQuiz, startQuiz } from '../../src/store/thunks/startTest';
 import { readMoment } from '../../src/store/thunks/system';
-import { dispatchWrite, launchApp, relaunchApp } from './headlessApp';
+import { dispatchWrite, launchApp, relaunchApp } from '../support/headlessApp';
 import { loadStudyRecords } from './populatedApp';
-import { createSyntheticChapter } from './syntheticChapter';
-import { answerNextQuestion, getActiveAttempt } from './userActions';
+import { createSyntheticChapter } from '../support/syntheticChapter';
+import { answerNextQuestion, getActiveAttempt } from '../support/storeActions';
 
 let app;
 

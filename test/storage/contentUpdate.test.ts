@@ -1,5 +1,5 @@
 import { restoreOriginal } from '../../src/store/thunks/editCard';
-import { dispatchWrite, relaunchApp } from './headlessApp';
+import { dispatchWrite, relaunchApp } from '../support/headlessApp';
 import {
   ANNOTATED_CARD_ID,
   createInitialChapter,
@@ -8,8 +8,8 @@ import {
   loadStudyRecords,
   loadUserContent,
 } from './populatedApp';
-import { createSyntheticChapter } from './syntheticChapter';
-import { loadReport, takeQuiz } from './userActions';
+import { createSyntheticChapter } from '../support/syntheticChapter';
+import { loadReport, takeQuiz } from '../support/storeActions';
 
 let app;
 

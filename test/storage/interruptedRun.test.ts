@@ -11,9 +11,14 @@ import { markCardSeen, moveToPosition, rateCard } from '../../src/store/thunks/s
 import { acknowledgeResults, flagWrongAnswers } from '../../src/store/thunks/testResults';
 import { TEST_IMAGE_DATA_URL } from '../support/fakeDeviceServices';
 import { createTestServices } from '../support/testServices';
-import { createHeadlessApp, dispatchWrite, launchApp } from './headlessApp';
+import { createHeadlessApp, dispatchWrite, launchApp } from '../support/headlessApp';
 import { createInitialChapter, loadStudyRecords, OWN_CARD_ID } from './populatedApp';
-import { answerNextQuestion, getActiveAttempt, loadReport, saveDraft } from './userActions';
+import {
+  answerNextQuestion,
+  getActiveAttempt,
+  loadReport,
+  saveDraft,
+} from '../support/storeActions';
 
 const chapters = [createInitialChapter()];
 const CARD_ID = 'c-1-1-1';

@@ -4,9 +4,9 @@ import { startFilteredCards } from '../../src/store/thunks/startCards';
 import { startQuiz } from '../../src/store/thunks/startTest';
 import { markCardSeen, moveToPosition } from '../../src/store/thunks/studyCards';
 import { TEST_IMAGE_DATA_URL } from '../support/fakeDeviceServices';
-import { dispatchWrite, launchApp } from './headlessApp';
-import { createSyntheticChapter } from './syntheticChapter';
-import { answerNextQuestion, masterCards, saveDraft, takeQuiz } from './userActions';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
+import { createSyntheticChapter } from '../support/syntheticChapter';
+import { answerNextQuestion, masterCards, saveDraft, takeQuiz } from '../support/storeActions';
 
 export const EDITED_CARD_ID = 'c-1-1-1';
 /** Has a comment and an image, but its original text. */

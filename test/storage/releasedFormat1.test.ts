@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import manifest from '../../content/manifest.json';
 import { TEST_IMAGE_DATA_URL } from '../support/fakeDeviceServices';
 import { createTestServices } from '../support/testServices';
-import { launchApp } from './headlessApp';
-import { loadReport } from './userActions';
+import { launchApp } from '../support/headlessApp';
+import { loadReport } from '../support/storeActions';
 
 // Saved by release 1.0.0. Users have files like it, so it must never be regenerated.
 const databaseBytes = readFileSync('test/fixtures/format-1.sqlite');

@@ -1,6 +1,6 @@
 import { resetProgress } from '../../src/store/thunks/progress';
 import { TEST_IMAGE_DATA_URL } from '../support/fakeDeviceServices';
-import { dispatchWrite, launchApp } from './headlessApp';
+import { dispatchWrite, launchApp } from '../support/headlessApp';
 import {
   createInitialChapter,
   launchPopulatedApp,
@@ -8,7 +8,7 @@ import {
   loadUserContent,
   OWN_CARD_ID,
 } from './populatedApp';
-import { loadReport } from './userActions';
+import { loadReport } from '../support/storeActions';
 
 let app;
 

@@ -5,9 +5,9 @@ import { createCommand } from '../../src/database/sql';
 import { createSqliteRepository } from '../../src/database/sqliteRepository';
 import { startApp } from '../../src/store/thunks/startup';
 import { createTestServices } from '../support/testServices';
-import { createHeadlessApp, launchApp, relaunchApp } from './headlessApp';
+import { createHeadlessApp, launchApp, relaunchApp } from '../support/headlessApp';
 import { createInitialChapter, launchPopulatedApp } from './populatedApp';
-import { loadReport } from './userActions';
+import { loadReport } from '../support/storeActions';
 
 const chapters = [createInitialChapter()];
 

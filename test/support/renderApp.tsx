@@ -1,8 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import App from '../../App';
-import { launchApp } from '../storage/headlessApp';
-import { createSyntheticChapter } from '../storage/syntheticChapter';
+import { launchApp } from '../support/headlessApp';
+import { createSyntheticChapter } from '../support/syntheticChapter';
 import { createTestServices, type TestServicesOptions } from './testServices';
 
 const TIMER_STEP_MS = 100;

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 import { advanceTimers } from './renderApp';
 import { getTextContent } from './screenQueries';
-import { DEBOUNCE_MS, enterText, pressControl } from './userEvents';
+import { enterText, pressControl } from './userEvents';
 
 export function openTab(name) {
-  return pressControl(name, 'tab');
+  return pressControl(name);
 }
 
 /** Goes back to the first screen of the current tab, and then opens the tab `name`. */

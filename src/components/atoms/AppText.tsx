@@ -1,5 +1,11 @@
 import { Text, type TextProps } from 'react-native';
-import { colors, textVariants, type ColorName, type TextVariant } from '../../theme';
+import {
+  colors,
+  MAX_TEXT_SCALE,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,5 +17,11 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color, align, style, ...textProps }: AppTextProps) {
   const colorStyle = color && { color: colors[color] };
   const alignStyle = align && { textAlign: align };
-  return <Text {...textProps} style={[textVariants[variant], colorStyle, alignStyle, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      {...textProps}
+      style={[textVariants[variant], colorStyle, alignStyle, style]}
+    />
+  );
 }

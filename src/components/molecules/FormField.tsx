@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Flex';
@@ -7,16 +8,19 @@ import { Column } from '../atoms/Flex';
 export interface FormFieldProps {
   label: string;
   errorMessage?: string | null;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A label above an outlined box that holds `children`, with any error beneath it. */
 export function FormField({
   label,
   errorMessage = null,
+  onLayout,
   children,
 }: PropsWithChildren<FormFieldProps>) {
+  useAnnouncement(errorMessage);
   return (
-    <Column gap="xs">
+    <Column gap="xs" onLayout={onLayout}>
       <AppText variant="button">{label}</AppText>
       <View style={[styles.box, errorMessage !== null && styles.invalidBox]}>{children}</View>
       {errorMessage !== null && (

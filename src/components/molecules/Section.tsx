@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout, sizes } from '../../theme';
+import { useWrappingStyle } from '../../hooks/useWrappingStyle';
+import { sizes } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import type { Action } from '../atoms/Button';
 import { Row } from '../atoms/Flex';
@@ -13,10 +14,11 @@ interface SectionProps extends PropsWithChildren {
 }
 
 export function Section({ title, action, children }: SectionProps) {
+  const titleStyle = useWrappingStyle(120);
   return (
     <View role="group" aria-label={title}>
-      <Row style={styles.titleRow}>
-        <AppText variant="section" role="heading" style={layout.fill}>
+      <Row wraps style={styles.titleRow}>
+        <AppText variant="section" role="heading" style={titleStyle}>
           {title}
         </AppText>
         {action && <TextButton {...action} />}
@@ -27,5 +29,5 @@ export function Section({ title, action, children }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: sizes.touchTarget },
+  titleRow: { minHeight: sizes.touchTarget, alignContent: 'center' },
 });

@@ -1,18 +1,20 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, radii, sizes, spacing, textVariants } from '../../theme';
+import { colors, MAX_TEXT_SCALE, radii, sizes, spacing, textVariants } from '../../theme';
 import { FormField, type FormFieldProps } from './FormField';
 
-interface TextFieldProps extends FormFieldProps, Omit<TextInputProps, 'style' | 'maxLength'> {
+interface TextFieldProps
+  extends FormFieldProps, Omit<TextInputProps, 'style' | 'maxLength' | 'onLayout'> {
   ref?: Ref<TextInput>;
 }
 
 /** Has no `maxLength`, which would silently truncate pasted text. */
-export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps) {
+export function TextField({ label, errorMessage, onLayout, ...inputProps }: TextFieldProps) {
   return (
-    <FormField label={label} errorMessage={errorMessage}>
+    <FormField label={label} errorMessage={errorMessage} onLayout={onLayout}>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         placeholderTextColor={colors.caption}
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
         {...inputProps}

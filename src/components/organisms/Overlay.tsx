@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegisterModal } from '../../hooks/useIsModalOpen';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { colors, spacing } from '../../theme';
 import { TapGuard, useIsTapGuarded } from '../atoms/TapGuard';
-import { ModalToast } from './Toast';
+import { ToastBanner } from './Toast';
 
 export interface OverlayProps extends PropsWithChildren {
   title: string;
@@ -27,6 +28,7 @@ function Backdrop({ onPress }: { onPress: () => void }) {
 
 /** The app's only `Modal`. Mount one at a time: iOS cannot present two siblings at once. */
 export function Overlay({ title, onClose, children }: OverlayProps) {
+  useRegisterModal();
   const isMotionReduced = useReducedMotion();
   const insets = useSafeAreaInsets();
   const margins = {
@@ -47,12 +49,17 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <TapGuard>
           <Backdrop onPress={onClose} />
-          <View style={[styles.content, margins]} onAccessibilityEscape={onClose}>
+          {/* A collapsed view would lose its handler for VoiceOver's escape gesture. */}
+          <View
+            collapsable={false}
+            style={[styles.content, margins]}
+            onAccessibilityEscape={onClose}
+          >
             {children}
           </View>
         </TapGuard>
       </KeyboardAvoidingView>
-      <ModalToast />
+      <ToastBanner />
     </Modal>
   );
 }

@@ -1,7 +1,8 @@
-import { createContext, useContext, useEffect, useState, type PropsWithChildren } from 'react';
+import { createContext, useContext, useEffect, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastMessage } from '../../domain/toast';
+import { useIsModalOpen } from '../../hooks/useIsModalOpen';
 import { colors, layout, radii, spacing } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Row } from '../atoms/Flex';
@@ -10,9 +11,8 @@ import { Icon } from '../atoms/Icon';
 const TOAST_DURATION_MS = 3000;
 
 const ToastContext = createContext<ToastMessage | null>(null);
-const SetIsModalOpenContext = createContext<((isOpen: boolean) => void) | null>(null);
 
-function ToastBanner() {
+export function ToastBanner() {
   const message = useContext(ToastContext);
   const { top } = useSafeAreaInsets();
   if (message === null) {
@@ -40,7 +40,8 @@ interface ToastHostProps extends PropsWithChildren {
 }
 
 export function ToastHost({ message, onExpire, children }: ToastHostProps) {
-  const [isModalOpen, setIsModalOpen] = useState(false);
+  // A native modal covers the whole app, so an open one renders the banner itself.
+  const isModalOpen = useIsModalOpen();
 
   useEffect(() => {
     if (message === null) {
@@ -53,20 +54,10 @@ export function ToastHost({ message, onExpire, children }: ToastHostProps) {
 
   return (
     <ToastContext value={message}>
-      <SetIsModalOpenContext value={setIsModalOpen}>{children}</SetIsModalOpenContext>
+      {children}
       {!isModalOpen && <ToastBanner />}
     </ToastContext>
   );
-}
-
-/** A native modal covers the whole app, so while one is open the toast is displayed inside it. */
-export function ModalToast() {
-  const setIsModalOpen = useContext(SetIsModalOpenContext);
-  useEffect(() => {
-    setIsModalOpen?.(true);
-    return () => setIsModalOpen?.(false);
-  }, [setIsModalOpen]);
-  return <ToastBanner />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ComponentProps, PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsModalOpen } from '../../hooks/useIsModalOpen';
 import { useWrappingStyle } from '../../hooks/useWrappingStyle';
 import { colors, layout, spacing } from '../../theme';
 import { Button } from '../atoms/Button';
@@ -13,10 +15,12 @@ interface FooterBarProps extends PropsWithChildren {
 
 /** Buttons pinned beneath the screen's scrolling content. */
 export function FooterBar({ isAboveTabBar = false, children }: FooterBarProps) {
+  const isFocused = useIsFocused();
+  const isModalOpen = useIsModalOpen();
   return (
     <View style={!isAboveTabBar && styles.bar}>
       <Row wraps style={[layout.column, styles.buttons, isAboveTabBar && styles.compactButtons]}>
-        <TapGuard>{children}</TapGuard>
+        <TapGuard isCovered={!isFocused || isModalOpen}>{children}</TapGuard>
       </Row>
     </View>
   );

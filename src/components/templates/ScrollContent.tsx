@@ -1,11 +1,16 @@
-import type { PropsWithChildren, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { Ref } from 'react';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { layout, spacing } from '../../theme';
 
-export function ScrollContent({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>) {
+interface ScrollContentProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  ref?: Ref<ScrollView>;
+}
+
+export function ScrollContent({ children, ref, onLayout }: ScrollContentProps) {
   return (
     <ScrollView
       ref={ref}
+      onLayout={onLayout}
       // Focusable, so that a hardware keyboard can scroll content that holds no control.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

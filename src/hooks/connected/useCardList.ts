@@ -1,8 +1,6 @@
 import { useMemo, useState } from 'react';
-import { loadCardList, type CardListSource } from '../../store/thunks/cardLists';
+import { loadCardList, PAGE_SIZE, type CardListSource } from '../../store/thunks/cardLists';
 import { useStoreQuery } from './useStoreQuery';
-
-const PAGE_SIZE = 50;
 
 /** Loads the cards of a memoized `source` one page at a time. */
 export function useCardList<Source extends CardListSource>(source: Source) {

@@ -2,6 +2,8 @@ import type { Card, CardCriterion } from '../../domain/card';
 import type { SearchSort } from '../../domain/search/query';
 import type { AsyncAppThunk } from '../createAppStore';
 
+export const PAGE_SIZE = 50;
+
 export interface SearchSource {
   kind: 'search';
   terms: string[];

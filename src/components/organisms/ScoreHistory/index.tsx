@@ -5,6 +5,7 @@ import { getAt } from '../../../domain/collections';
 import type { Catalog } from '../../../domain/content';
 import { formatPercent } from '../../../domain/format';
 import type { ScoreSeries } from '../../../domain/progress/scoreSeries';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { layout } from '../../../theme';
 import { Column } from '../../atoms/Flex';
@@ -37,6 +38,8 @@ export function ScoreHistory({ series, chapterId, catalog, today }: ScoreHistory
     points.find(({ results }) => results.some(result => result.attemptId === selectedAttemptId)) ??
     getAt(points, -1);
   const selectedIndex = points.indexOf(selectedPoint);
+  const pointText = describePoint(selectedPoint, catalog, today);
+  useAnnouncement(selectedAttemptId === null ? null : `${pointText.title}. ${pointText.caption}`);
 
   function selectPoint(index: number): void {
     setSelectedAttemptId(getAt(getAt(points, index).results, 0).attemptId);
@@ -74,8 +77,8 @@ export function ScoreHistory({ series, chapterId, catalog, today }: ScoreHistory
           <AppText variant="caption">{describeMarkers(series)}</AppText>
         </SelectionStepper>
         <Well>
-          <View aria-live="polite" style={layout.fill}>
-            <TitledRow {...describePoint(selectedPoint, catalog, today)} />
+          <View style={layout.fill}>
+            <TitledRow {...pointText} />
           </View>
           <TextButton label="Review" onPress={reviewSelectedPoint} />
         </Well>

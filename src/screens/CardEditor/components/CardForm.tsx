@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, useState } from 'react';
 import { Note } from '../../../components/molecules/Note';
 import { TextField } from '../../../components/molecules/TextField';
 import { FooterBar, FooterButton } from '../../../components/templates/FooterBar';
@@ -17,6 +16,7 @@ import {
 import type { WriteThunk } from '../../../store/thunks/runWrite';
 import { createDraft } from '../helpers';
 import { useCardForm } from '../hooks/useCardForm';
+import { useFieldScrolling } from '../hooks/useFieldScrolling';
 import { useHasDuplicateFront } from '../hooks/useHasDuplicateFront';
 import { CardSummary } from './CardSummary';
 import { ChapterField } from './ChapterField';
@@ -33,7 +33,7 @@ interface CardFormProps {
 export function CardForm({ cardId, detail, defaultChapterId }: CardFormProps) {
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const { scrollViewRef, handleViewportLayout, getFieldScrollProps } = useFieldScrolling();
   const form = useCardForm(createDraft(detail, defaultChapterId));
   const hasDuplicateFront = useHasDuplicateFront(cardId, form.draft);
   const [confirmation, setConfirmation] = useState<ConfirmationKind | null>(null);
@@ -79,7 +79,7 @@ export function CardForm({ cardId, detail, defaultChapterId }: CardFormProps) {
 
   return (
     <>
-      <ScrollContent ref={scrollViewRef}>
+      <ScrollContent ref={scrollViewRef} onLayout={handleViewportLayout}>
         {detail && <CardSummary detail={detail} />}
         {detail?.card.source !== 'builtin' && (
           <ChapterField
@@ -92,6 +92,7 @@ export function CardForm({ cardId, detail, defaultChapterId }: CardFormProps) {
           label="Front"
           placeholder="The question or term"
           {...form.getTextFieldProps('front')}
+          {...getFieldScrollProps('front')}
         />
         {hasDuplicateFront && (
           <Note
@@ -100,11 +101,17 @@ export function CardForm({ cardId, detail, defaultChapterId }: CardFormProps) {
             text="This chapter already has a card with this front. You can still save."
           />
         )}
-        <TextField label="Back" placeholder="The answer" {...form.getTextFieldProps('back')} />
+        <TextField
+          label="Back"
+          placeholder="The answer"
+          {...form.getTextFieldProps('back')}
+          {...getFieldScrollProps('back')}
+        />
         <TextField
           label="Comment"
           placeholder="Optional. Shown with the answer"
           {...form.getTextFieldProps('comment')}
+          {...getFieldScrollProps('comment')}
         />
         <ImageField
           dataUrl={form.draft.imageDataUrl}

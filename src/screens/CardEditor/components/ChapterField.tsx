@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Row } from '../../../components/atoms/Flex';
 import { Icon } from '../../../components/atoms/Icon';
@@ -21,9 +22,15 @@ export function ChapterField({ chapterId, errorMessage, onChange }: ChapterField
   const { chapters } = useAppSelector(selectCatalog);
   const [isOpen, setIsOpen] = useState(false);
   const valueText = chapterId === null ? 'Not chosen' : getById(chapters, chapterId).title;
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <FormField label="Chapter" errorMessage={errorMessage}>
-      <Touchable aria-label={`Chapter: ${valueText}`} onPress={() => setIsOpen(true)}>
+      <Touchable aria-label={`Chapter: ${valueText}`} onPress={openPicker}>
         <Row style={styles.chapterValue}>
           <AppText
             variant="cardText"

@@ -45,7 +45,7 @@ export function StudySetup({ report, params }: StudySetupProps) {
   return (
     <>
       <ScrollContent>
-        {params.isExhausted && filter === params.filter && (
+        {params.isExhausted && isFilterEmpty && filter === params.filter && (
           <Note icon="info" tint="orange" text="Nothing left in this filter" />
         )}
         <ChapterSummary chapter={chapter} counts={counts} />

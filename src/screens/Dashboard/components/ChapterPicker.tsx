@@ -44,9 +44,7 @@ function ChapterPickerSheet({ onClose }: { onClose: () => void }) {
       />
       <Button
         label={
-          selectedCount === 0
-            ? 'Choose a chapter'
-            : `Show ${formatCount(selectedCount, 'chapter')}`
+          selectedCount === 0 ? 'Choose a chapter' : `Show ${formatCount(selectedCount, 'chapter')}`
         }
         disabled={selectedCount === 0}
         onPress={saveSelection}

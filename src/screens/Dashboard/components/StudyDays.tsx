@@ -13,6 +13,7 @@ import { formatDay, type EpochDay } from '../../../domain/calendar';
 import { getAt } from '../../../domain/collections';
 import { formatCount } from '../../../domain/format';
 import { CALENDAR_WEEK_COUNT, type CalendarDay } from '../../../domain/progress/studyDays';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { layout } from '../../../theme';
 import { describeDayTotal } from '../helpers';
 
@@ -22,6 +23,9 @@ export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today:
   const selectedIndex = calendar.indexOf(selected);
   const studyDayCount = calendar.filter(({ total }) => total !== null).length;
   const summary = `${formatCount(studyDayCount, 'study day')} in ${CALENDAR_WEEK_COUNT} weeks`;
+  const dayTitle = selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM');
+  const dayCaption = describeDayTotal(selected.total);
+  useAnnouncement(chosenDay === null ? null : `${dayTitle}. ${dayCaption}`);
 
   function selectDay(index: number): void {
     setChosenDay(getAt(calendar, index).day);
@@ -52,11 +56,8 @@ export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today:
             </Row>
           </SelectionStepper>
           <Well>
-            <View aria-live="polite" style={layout.fill}>
-              <TitledRow
-                title={selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM')}
-                caption={describeDayTotal(selected.total)}
-              />
+            <View style={layout.fill}>
+              <TitledRow title={dayTitle} caption={dayCaption} />
             </View>
           </Well>
         </View>

@@ -9,6 +9,7 @@ import { ScrollContent } from '../../../components/templates/ScrollContent';
 import { formatCount } from '../../../domain/format';
 import type { SearchSort } from '../../../domain/search/query';
 import { useCardList } from '../../../hooks/connected/useCardList';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { setFilters } from '../../../store/slices/filters';
 import type { SearchSource } from '../../../store/thunks/cardLists';
@@ -25,11 +26,12 @@ export const SearchResults = memo(({ terms }: { terms: string[] }) => {
     [terms, sort],
   );
   const { query, loadNextPage } = useCardList(requestedSource);
+  useAnnouncement(query.data ? formatCount(query.data.cardIds.length, 'result') : null);
 
   function renderHeader(resultCount: number) {
     return (
       <Row wraps style={styles.resultsHeader}>
-        <AppText variant="button" aria-live="polite" style={styles.resultCount}>
+        <AppText variant="button" style={styles.resultCount}>
           {formatCount(resultCount, 'result')}
         </AppText>
         <PillGroup

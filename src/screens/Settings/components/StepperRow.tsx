@@ -3,6 +3,7 @@ import { Row } from '../../../components/atoms/Flex';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { TitledRow, type TitledRowProps } from '../../../components/molecules/TitledRow';
 import type { NumberRange } from '../../../domain/settings';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { layout } from '../../../theme';
 import { styles } from '../styles';
 
@@ -19,8 +20,9 @@ export function StepperRow({
   ...rowProps
 }: StepperRowProps) {
   const settingName = rowProps.title.toLowerCase();
+  useAnnouncement(rowProps.caption ?? null);
   return (
-    <View aria-live="polite" style={layout.listRow}>
+    <View style={layout.listRow}>
       <TitledRow {...rowProps}>
         <Row gap="none" style={styles.stepper}>
           <IconButton

@@ -6,6 +6,7 @@ import { Column } from '../../../components/atoms/Flex';
 import { Surface } from '../../../components/atoms/Surface';
 import { Note } from '../../../components/molecules/Note';
 import type { Card } from '../../../domain/card';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getChapterAppearance } from '../../../theme';
 import { styles } from '../styles';
 import { AnswerScrollView } from './AnswerScrollView';
@@ -18,6 +19,7 @@ interface FlashcardProps {
 }
 
 export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps) {
+  useAnnouncement(isRevealed ? card.back : null);
   return (
     <AnswerScrollView>
       {handleAnswerLayout => (
@@ -35,7 +37,7 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps) {
             </AppText>
             {card.hasImage && <StoredCardImage cardId={card.id} />}
             {isRevealed && (
-              <Column gap="md" aria-live="polite" onLayout={handleAnswerLayout}>
+              <Column gap="md" onLayout={handleAnswerLayout}>
                 <Divider />
                 <AppText variant="cardText" testID="card-back">
                   {card.back}

@@ -5,6 +5,7 @@ import { TapGuard } from '../../../components/atoms/TapGuard';
 import { FooterBar, FooterButton } from '../../../components/templates/FooterBar';
 import type { Card } from '../../../domain/card';
 import { getAt, getById } from '../../../domain/collections';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useAppDispatch } from '../../../store/hooks';
@@ -28,6 +29,8 @@ export function TestView({ test: { attempt, questionIndex }, cards }: TestViewPr
   const question = getAt(attempt.questions, questionIndex);
   const answer = attempt.answers[questionIndex];
   const isLastQuestion = questionIndex === attempt.questions.length - 1;
+  const verdict = answer?.correct ? 'Correct' : 'Wrong';
+  useAnnouncement(answer ? `${verdict}. ${question.explanation ?? ''}` : null);
 
   useEffect(() => {
     if (!isScreenActive) {
@@ -66,9 +69,9 @@ export function TestView({ test: { attempt, questionIndex }, cards }: TestViewPr
               />
             ))}
             {answer && (
-              <Surface gap="xs" aria-live="polite" onLayout={handleAnswerLayout}>
+              <Surface gap="xs" onLayout={handleAnswerLayout}>
                 <AppText variant="section" color={answer.correct ? 'green' : 'red'}>
-                  {answer.correct ? 'Correct' : 'Wrong'}
+                  {verdict}
                 </AppText>
                 {question.explanation !== null && <AppText>{question.explanation}</AppText>}
               </Surface>

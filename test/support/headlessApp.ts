@@ -1,10 +1,6 @@
 import { createAppStore } from '../../src/store/createAppStore';
 import { startApp } from '../../src/store/thunks/startup';
-import {
-  createTestServices,
-  type TestServices,
-  type TestServicesOptions,
-} from '../support/testServices';
+import { createTestServices, type TestServices, type TestServicesOptions } from './testServices';
 
 /** Returns the real store and its services, with no screen. `startApp` is not yet dispatched. */
 export function createHeadlessApp(services: TestServices) {
