@@ -13,11 +13,13 @@ import { acquireTabLock } from './services/tabLock';
 
 // As on a phone, screens that are not displayed leave the layout and the focus order.
 enableScreens();
+loadTheme();
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 const sampleId = new URLSearchParams(location.search).get('sample');
 const sample = SAMPLE_PROFILES.find(profile => profile.id === sampleId);
-const [sqlJs] = await Promise.all([initSqlJs({ locateFile: () => wasmUrl }), loadTheme()]);
+// Not awaited here, so that SQLite loads while React starts.
+const sqlJs = initSqlJs({ locateFile: () => wasmUrl });
 
 function renderPreview(content: ReactNode): void {
   root.render(<PreviewFrame sample={sample}>{content}</PreviewFrame>);
@@ -26,7 +28,7 @@ function renderPreview(content: ReactNode): void {
 async function startSample(profile: SampleProfile): Promise<void> {
   renderPreview(<PreviewMessage title="Simulating a learner" text={profile.description} />);
   const { createSampleDriver } = await import('./samples/createSampleDriver');
-  const driver = await createSampleDriver(sqlJs, profile, new Date());
+  const driver = await createSampleDriver(await sqlJs, profile, new Date());
   renderPreview(<App services={createBrowserServices(driver)} />);
 }
 

@@ -1,19 +1,26 @@
 import { get, set } from 'idb-keyval';
 import type { SqlJsStatic } from 'sql.js';
 import type { SqlDriver } from '../../src/database/sqlDriver';
-import { createSqlJsDriver } from '../../test/support/sqlJsDriver';
+import { createSqlJsDriver, type SqlJsDriver } from '../../test/support/sqlJsDriver';
 
 export const DATABASE_KEY = 'osteon-database';
 
 /** sql.js, with the database file saved to IndexedDB before each write resolves. */
-export function createPersistentDriver(sqlJs: SqlJsStatic): SqlDriver {
+export function createPersistentDriver(sqlJs: Promise<SqlJsStatic>): SqlDriver {
   let savedBytes: Uint8Array | undefined;
-  let driver = createSqlJsDriver(sqlJs);
+  let openDriver: SqlJsDriver | null = null;
+
+  function getDriver(): SqlJsDriver {
+    if (openDriver === null) {
+      throw new Error('the database is not open: call openConnection first');
+    }
+    return openDriver;
+  }
 
   async function reopenSavedBytes(): Promise<void> {
-    driver.closeConnection();
-    driver = createSqlJsDriver(sqlJs, savedBytes);
-    await driver.openConnection();
+    openDriver?.closeConnection();
+    openDriver = createSqlJsDriver(await sqlJs, savedBytes);
+    await openDriver.openConnection();
   }
 
   return {
@@ -22,11 +29,11 @@ export function createPersistentDriver(sqlJs: SqlJsStatic): SqlDriver {
       await reopenSavedBytes();
     },
 
-    runQuery: (sql, parameters) => driver.runQuery(sql, parameters),
+    runQuery: (sql, parameters) => getDriver().runQuery(sql, parameters),
 
     async runBatch(commands) {
-      await driver.runBatch(commands);
-      const bytes = driver.exportDatabase();
+      await getDriver().runBatch(commands);
+      const bytes = getDriver().exportDatabase();
       try {
         await set(DATABASE_KEY, bytes);
       } catch (error) {

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 import { advanceTimers, renderApp, restartApp } from '../support/renderApp';
 import { listTexts } from '../support/screenQueries';
-import {
-  DEBOUNCE_MS,
-  enterText,
-  pressControl,
-  tapElement,
-  waitForControl,
-} from '../support/userEvents';
+import { enterText, pressControl, tapElement, waitForControl } from '../support/userEvents';
 import { addComment, fillNewCard, searchCards, startSession } from '../support/userFlows';
 import { spyOnCommits } from '../support/writeFaults';
 

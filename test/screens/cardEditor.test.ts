@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 import { Buffer } from 'node:buffer';
 import { TEST_IMAGE_DATA_URL } from '../support/fakeDeviceServices';
 import { advanceTimers, renderApp, restartApp } from '../support/renderApp';
 import { getCardFront, getControl, listTexts } from '../support/screenQueries';
-import { DEBOUNCE_MS, enterText, pressControl } from '../support/userEvents';
+import { enterText, pressControl } from '../support/userEvents';
 import { addOwnCard, fillNewCard, rateCards, startSession } from '../support/userFlows';
 
 let app;

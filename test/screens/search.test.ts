@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 import { FlatList } from 'react-native';
 import { createSyntheticChapter } from '../support/syntheticChapter';
 import { advanceTimers, renderApp } from '../support/renderApp';
 import { getControl, getTextContent, listTexts } from '../support/screenQueries';
-import { DEBOUNCE_MS, enterText, pressControl } from '../support/userEvents';
+import { enterText, pressControl } from '../support/userEvents';
 import { addOwnCard, openTab, searchCards } from '../support/userFlows';
 
 test('only the text that stayed for 300 ms is searched', async () => {

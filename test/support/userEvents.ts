@@ -3,7 +3,6 @@ import { TAP_GUARD_MS } from '../../src/components/atoms/TapGuard';
 import { advanceTimers } from './renderApp';
 import { getControl } from './screenQueries';
 
-export { DEBOUNCE_MS } from '../../src/hooks/useDebouncedValue';
 export const DOUBLE_TAP_INTERVAL_MS = 100;
 
 /** The sizes that FlashList's Jest setup reports. */

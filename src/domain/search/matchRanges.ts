@@ -14,11 +14,20 @@ interface MappedText {
   sourceRanges: TextRange[];
 }
 
+const foldedByCharacter = new Map<string, string>();
+
+/** Memoized, because every displayed result folds each of its characters. */
+function foldCharacter(character: string): string {
+  const foldedText = foldedByCharacter.get(character) ?? foldText(character);
+  foldedByCharacter.set(character, foldedText);
+  return foldedText;
+}
+
 function foldWithRanges(sourceText: string): MappedText {
   const mapped: MappedText = { text: '', sourceRanges: [] };
   // Combining marks stay with their base character, so a highlight never separates them.
   for (const { 0: character, index: start } of sourceText.matchAll(/\P{Mn}\p{Mn}*/gu)) {
-    const foldedText = foldText(character);
+    const foldedText = foldCharacter(character);
     const range = { start, end: start + character.length };
     mapped.text += foldedText;
     mapped.sourceRanges.push(...Array<TextRange>(foldedText.length).fill(range));

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { DeferredMount } from '../../components/atoms/DeferredMount';
 import { LinkRow } from '../../components/molecules/LinkRow';
 import { RowList } from '../../components/molecules/RowList';
 import { InnerPage } from '../../components/templates/Page';
@@ -29,17 +30,19 @@ const ProgressContent = memo(
         <ChapterScore chapter={chapter} ranking={report.selection.ranking} />
         <WorkGroupList chapter={chapter} today={report.today} />
         <TopicList chapter={chapter} />
-        <ChapterTests chapter={chapter} today={report.today} />
-        <RowList>
-          <LinkRow
-            appearance={getChapterAppearance(chapterId)}
-            title="Study this chapter"
-            caption="Choose a mode and which cards"
-            onPress={() =>
-              navigation.navigate('ChapterDetail', { chapterId, filter: 'all' }, { pop: true })
-            }
-          />
-        </RowList>
+        <DeferredMount>
+          <ChapterTests chapter={chapter} today={report.today} />
+          <RowList>
+            <LinkRow
+              appearance={getChapterAppearance(chapterId)}
+              title="Study this chapter"
+              caption="Choose a mode and which cards"
+              onPress={() =>
+                navigation.navigate('ChapterDetail', { chapterId, filter: 'all' }, { pop: true })
+              }
+            />
+          </RowList>
+        </DeferredMount>
       </ScrollContent>
     );
   },

@@ -1,5 +1,6 @@
 import { memo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { DeferredMount } from '../../components/atoms/DeferredMount';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { PromptCard } from '../../components/organisms/PromptCard';
 import { TabPage } from '../../components/templates/Page';
@@ -62,10 +63,12 @@ const DashboardContent = memo(({ report }: { report: ProgressReport }) => {
         />
       )}
       <RankingSections ranking={ranking} />
-      <ChapterMastery chapters={selection.chapters} />
-      <TestScores results={selection.testResults} today={today} />
-      <MasteryTrend trend={selection.masteryTrend} today={today} />
-      <StudyDays calendar={calendar} today={today} />
+      <DeferredMount>
+        <ChapterMastery chapters={selection.chapters} />
+        <TestScores results={selection.testResults} today={today} />
+        <MasteryTrend trend={selection.masteryTrend} today={today} />
+        <StudyDays calendar={calendar} today={today} />
+      </DeferredMount>
     </ScrollContent>
   );
 });
