@@ -1,7 +1,7 @@
 import type { Question } from '../domain/content';
 import type { SqlDriver } from './sqlDriver';
 
-interface QuestionRow {
+interface StoredQuestion {
   id: string;
   quiz_set_id: string;
   chapter_id: number;
@@ -12,7 +12,7 @@ interface QuestionRow {
   explanation: string | null;
 }
 
-function mapQuestionRow(row: QuestionRow): Question {
+function mapStoredQuestion(row: StoredQuestion): Question {
   return {
     id: row.id,
     quizSetId: row.quiz_set_id,
@@ -31,11 +31,11 @@ export async function listQuestions(
   quizSetId: string,
   contentVersion?: number,
 ): Promise<Question[]> {
-  const rows = await driver.runQuery<QuestionRow>(
+  const rows = await driver.runQuery<StoredQuestion>(
     `SELECT * FROM question
     WHERE content_version = coalesce(?, (SELECT version FROM content_import)) AND quiz_set_id = ?
     ORDER BY sort_order`,
     [contentVersion ?? null, quizSetId],
   );
-  return rows.map(mapQuestionRow);
+  return rows.map(mapStoredQuestion);
 }

@@ -1,4 +1,4 @@
-import { formatCount, formatInteger } from './format';
+import { formatQuantity, formatInteger } from './format';
 
 export const MAX_LENGTHS = { front: 500, back: 2000, comment: 1000 };
 const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
@@ -39,7 +39,7 @@ export function validateTextField(field: CardTextField, typedText: string): stri
   const excessCount = countCharacters(text) - MAX_LENGTHS[field];
   if (excessCount > 0) {
     const limit = formatInteger(MAX_LENGTHS[field]);
-    return `The ${field} is ${formatCount(excessCount, 'character')} over the limit of ${limit}`;
+    return `The ${field} is ${formatQuantity(excessCount, 'character')} over the limit of ${limit}`;
   }
   return null;
 }

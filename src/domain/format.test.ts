@@ -1,5 +1,5 @@
 import {
-  formatCount,
+  formatQuantity,
   formatDuration,
   formatFraction,
   formatInteger,
@@ -14,9 +14,9 @@ test('integers have thousands separators', () => {
 });
 
 test('only a count of one is singular', () => {
-  expect(formatCount(0, 'card')).toBe('0 cards');
-  expect(formatCount(1, 'card')).toBe('1 card');
-  expect(formatCount(1001, 'quiz', 'quizzes')).toBe('1,001 quizzes');
+  expect(formatQuantity(0, 'card')).toBe('0 cards');
+  expect(formatQuantity(1, 'card')).toBe('1 card');
+  expect(formatQuantity(1001, 'quiz', 'quizzes')).toBe('1,001 quizzes');
 });
 
 test('a fraction formats both of its counts', () => {

@@ -3,7 +3,7 @@ export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+export function formatQuantity(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 

@@ -1,6 +1,6 @@
 import type { Moment } from './calendar';
 
-export const KNOWN_COUNT_FOR_MASTERY = 3;
+const KNOWN_COUNT_FOR_MASTERY = 3;
 
 export type Rating = 'known' | 'unknown';
 export type Mastery = 'new' | 'learning' | 'mastered';

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { colors } from '../theme';
-import type { TabName } from '../types/routes';
+import type { RootScreenName } from '../types/routes';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { TABS } from './tabs';
 import { TabStack } from './TabStack';
 
-const Tabs = createBottomTabNavigator<Record<`${TabName}Tab`, undefined>>();
+const Tabs = createBottomTabNavigator<Record<`${RootScreenName}Tab`, undefined>>();
 
 const navigationTheme = {
   ...DefaultTheme,

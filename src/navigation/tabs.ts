@@ -4,10 +4,10 @@ import { Home } from '../screens/Home';
 import { Search } from '../screens/Search';
 import { Settings } from '../screens/Settings';
 import type { IconName } from '../theme';
-import type { TabName } from '../types/routes';
+import type { RootScreenName } from '../types/routes';
 
 export interface TabDefinition {
-  name: TabName;
+  name: RootScreenName;
   icon: IconName;
   rootScreen: ComponentType;
 }

@@ -5,10 +5,10 @@ import type {
 import type { EpochDay } from '../domain/calendar';
 import type { CardSelection } from '../domain/card';
 
-export type TabName = 'Home' | 'Search' | 'Dashboard' | 'Settings';
+export type RootScreenName = 'Home' | 'Search' | 'Dashboard' | 'Settings';
 
 /** Every tab's stack has its own root and all the inner screens. */
-export type StackParams = Record<TabName, undefined> & {
+export type StackParams = Record<RootScreenName, undefined> & {
   /** `isExhausted` means that a session on this selection had no card left. */
   ChapterDetail: CardSelection & { isExhausted?: boolean };
   ChapterProgress: { chapterId: number };

@@ -45,7 +45,7 @@ export async function rateCards(rating, cardCount = 1) {
 }
 
 /** Returns the content record of the displayed question. */
-export function getQuestion(app) {
+function getQuestion(app) {
   const stem = getTextContent(screen.getByTestId('question-stem'));
   return app.chapters.flatMap(({ questions }) => questions).find(item => item.stem === stem);
 }

@@ -1,17 +1,17 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, MAX_TEXT_SCALE, radii, sizes, spacing, textVariants } from '../../theme';
-import { FormField, type FormFieldProps } from './FormField';
+import { LabelledField, type LabelledFieldProps } from './LabelledField';
 
 interface TextFieldProps
-  extends FormFieldProps, Omit<TextInputProps, 'style' | 'maxLength' | 'onLayout'> {
+  extends LabelledFieldProps, Omit<TextInputProps, 'style' | 'maxLength' | 'onLayout'> {
   ref?: Ref<TextInput>;
 }
 
 /** Has no `maxLength`, which would silently truncate pasted text. */
 export function TextField({ label, errorMessage, onLayout, ...inputProps }: TextFieldProps) {
   return (
-    <FormField label={label} errorMessage={errorMessage} onLayout={onLayout}>
+    <LabelledField label={label} errorMessage={errorMessage} onLayout={onLayout}>
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -19,7 +19,7 @@ export function TextField({ label, errorMessage, onLayout, ...inputProps }: Text
         style={[styles.input, inputProps.multiline && styles.multilineInput]}
         {...inputProps}
       />
-    </FormField>
+    </LabelledField>
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatCount, formatFraction } from '../../domain/format';
+import { formatQuantity, formatFraction } from '../../domain/format';
 import type { ChapterProgress } from '../../domain/progress/chapterProgress';
 import { SEEN_COUNT_FOR_RANKING } from '../../domain/progress/performance';
 import { layout } from '../../theme';
@@ -19,7 +19,7 @@ function WorkedExample({ chapter }: { chapter: ChapterProgress }) {
   const { title, counts, tests, score } = chapter;
   const masteryText = `Half of ${counts.masteryPercent}% mastery (${formatFraction(counts.mastered, counts.total)} cards) is ${counts.masteryPercent / 2}`;
   const testsText = tests
-    ? `Half of ${formatDecimal(tests.averagePercent)}% over ${formatCount(tests.count, 'test')} is ${formatDecimal(tests.averagePercent / 2)}`
+    ? `Half of ${formatDecimal(tests.averagePercent)}% over ${formatQuantity(tests.count, 'test')} is ${formatDecimal(tests.averagePercent / 2)}`
     : `${NO_TEST_TEXT}, so this half is not earned yet`;
   return (
     <Well>

@@ -10,10 +10,10 @@ import { Icon } from '../atoms/Icon';
 
 const TOAST_DURATION_MS = 3000;
 
-const ToastContext = createContext<ToastMessage | null>(null);
+const CurrentMessageContext = createContext<ToastMessage | null>(null);
 
 export function ToastBanner() {
-  const message = useContext(ToastContext);
+  const message = useContext(CurrentMessageContext);
   const { top } = useSafeAreaInsets();
   if (message === null) {
     return null;
@@ -53,10 +53,10 @@ export function ToastHost({ message, onExpire, children }: ToastHostProps) {
   }, [message, onExpire]);
 
   return (
-    <ToastContext value={message}>
+    <CurrentMessageContext value={message}>
       {children}
       {!isModalOpen && <ToastBanner />}
-    </ToastContext>
+    </CurrentMessageContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatQuantity } from '../format';
 import { SEEN_COUNT_FOR_RANKING, type Performance } from './performance';
 
 const MAX_LIST_LENGTH = 3;
@@ -45,5 +45,5 @@ export function rankByScore<Item extends Performance>(items: Item[]): Ranking<It
 
 /** Says what an unranked chapter still needs. */
 export function describeRankingRequirement({ counts }: Performance): string {
-  return `See ${formatCount(SEEN_COUNT_FOR_RANKING - counts.seen, 'more card')} or take a test`;
+  return `See ${formatQuantity(SEEN_COUNT_FOR_RANKING - counts.seen, 'more card')} or take a test`;
 }

@@ -4,7 +4,7 @@ import type { Ranking } from './ranking';
 import { listQuizProgress, type QuizProgress } from './topicProgress';
 import { countWorkCards, type WorkCriteria } from './workGroups';
 
-export const MAX_SUGGESTED_CARDS = 20;
+const MAX_SUGGESTED_CARDS = 20;
 
 export interface CardSuggestion {
   kind: 'cards';

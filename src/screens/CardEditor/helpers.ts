@@ -1,5 +1,5 @@
 import type { CardDraft } from '../../domain/cardValidation';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import { getMastery } from '../../domain/mastery';
 import type { CardDetail } from '../../store/thunks/editCard';
 
@@ -15,7 +15,7 @@ export function describeCardStatus({ card, progress }: CardDetail): string {
   const masteryLabels = { new: 'New', learning: 'Learning', mastered: 'Mastered' };
   const details = [
     masteryLabels[getMastery(progress)],
-    ...(progress.knownCount > 0 ? [`Known ${formatCount(progress.knownCount, 'time')}`] : []),
+    ...(progress.knownCount > 0 ? [`Known ${formatQuantity(progress.knownCount, 'time')}`] : []),
     ...(card.hasOverride ? ['Edited'] : []),
   ];
   return details.join(' · ');

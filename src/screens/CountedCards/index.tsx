@@ -7,7 +7,7 @@ import { FooterBar, FooterButton } from '../../components/templates/FooterBar';
 import { InnerPage } from '../../components/templates/Page';
 import { QueryContent } from '../../components/templates/QueryContent';
 import { EMPTY_LIST_MESSAGES } from '../../domain/card';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import { useCardList } from '../../hooks/connected/useCardList';
 import { useLaunchStudy } from '../../hooks/connected/useLaunchStudy';
 import { useAppSelector } from '../../store/hooks';
@@ -44,7 +44,7 @@ export function CountedCards({ route }: ScreenProps<'CountedCards'>) {
               <CardList
                 cards={cards}
                 header={
-                  <AppText color="caption">{`${formatCount(cardIds.length, 'card')}. ${definition}`}</AppText>
+                  <AppText color="caption">{`${formatQuantity(cardIds.length, 'card')}. ${definition}`}</AppText>
                 }
                 onEndReached={loadNextPage}
               />

@@ -2,7 +2,7 @@ import { describeDayTotal, describeWeeklyChange, sortLowestMasteryFirst } from '
 
 test.each([
   [1200, '+1,200 in 7 days'],
-  [0, '±0 in 7 days'],
+  [0, 'No change in 7 days'],
   [-3, '−3 in 7 days'],
 ])('a weekly change of %i reads "%s"', (change, expectedLabel) => {
   expect(describeWeeklyChange(change).label).toBe(expectedLabel);

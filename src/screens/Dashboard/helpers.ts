@@ -1,11 +1,11 @@
-import { formatCount, formatFraction, formatInteger, formatPercent } from '../../domain/format';
+import { formatQuantity, formatFraction, formatInteger, formatPercent } from '../../domain/format';
 import type { ChapterProgress } from '../../domain/progress/chapterProgress';
 import type { DayTotal } from '../../domain/progress/snapshot';
 import type { Appearance } from '../../theme';
 
 export function describeWeeklyChange(change: number): Appearance & { label: string } {
   if (change === 0) {
-    return { icon: 'minus', tint: 'blue', label: '±0 in 7 days' };
+    return { icon: 'minus', tint: 'blue', label: 'No change in 7 days' };
   }
   const magnitudeText = `${formatInteger(Math.abs(change))} in 7 days`;
   return change > 0
@@ -33,9 +33,9 @@ export function describeDayTotal(total: DayTotal | null): string {
   const details = [
     ratingCount === 0
       ? 'No ratings'
-      : `${formatCount(ratingCount, 'rating')} · ${formatPercent((knownCount * 100) / ratingCount)} known (${formatFraction(knownCount, ratingCount)})`,
-    ...(unratedViewCount === 0 ? [] : [`${formatCount(unratedViewCount, 'answer')} read`]),
-    testCount === 0 ? 'No tests' : formatCount(testCount, 'test'),
+      : `${formatQuantity(ratingCount, 'rating')} · ${formatPercent((knownCount * 100) / ratingCount)} known (${formatFraction(knownCount, ratingCount)})`,
+    ...(unratedViewCount === 0 ? [] : [`${formatQuantity(unratedViewCount, 'answer')} read`]),
+    testCount === 0 ? 'No tests' : formatQuantity(testCount, 'test'),
   ];
   return details.join(' · ');
 }

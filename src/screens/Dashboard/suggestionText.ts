@@ -1,5 +1,5 @@
 import { WORK_GROUP_DEFINITIONS } from '../../components/organisms/progressText';
-import { formatCount, formatFraction, formatPercent } from '../../domain/format';
+import { formatQuantity, formatFraction, formatPercent } from '../../domain/format';
 import type { ChapterProgress } from '../../domain/progress/chapterProgress';
 import type { Ranking } from '../../domain/progress/ranking';
 import type { CardSuggestion, QuizSuggestion, Suggestion } from '../../domain/progress/studyNext';
@@ -16,7 +16,7 @@ const CARD_ACTIONS: Record<WorkGroup, { verb: string; noun: string }> = {
 function describeCardSuggestion({ criteria: { group }, cardCount }: CardSuggestion) {
   const { verb, noun } = CARD_ACTIONS[group];
   return {
-    title: `${verb} ${formatCount(cardCount, noun)}`,
+    title: `${verb} ${formatQuantity(cardCount, noun)}`,
     reason: WORK_GROUP_DEFINITIONS[group],
   };
 }

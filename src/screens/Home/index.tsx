@@ -7,7 +7,7 @@ import { Section } from '../../components/molecules/Section';
 import { TabPage } from '../../components/templates/Page';
 import { QueryContent } from '../../components/templates/QueryContent';
 import { ScrollContent } from '../../components/templates/ScrollContent';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import type { ChapterProgress } from '../../domain/progress/chapterProgress';
 import { useStoreQuery } from '../../hooks/connected/useStoreQuery';
 import { loadHome, type HomeData } from '../../store/thunks/home';
@@ -46,7 +46,9 @@ export function Home() {
       title="Osteon"
       leading={<BrandMark />}
       trailing={
-        streakDays > 0 && <Chip icon="flame" tint="orange" label={formatCount(streakDays, 'day')} />
+        streakDays > 0 && (
+          <Chip icon="flame" tint="orange" label={formatQuantity(streakDays, 'day')} />
+        )
       }
     >
       <QueryContent query={query} loadingHeights={LOADING_HEIGHTS}>

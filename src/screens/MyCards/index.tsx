@@ -6,7 +6,7 @@ import { FooterBar, FooterButton } from '../../components/templates/FooterBar';
 import { InnerPage } from '../../components/templates/Page';
 import { QueryContent } from '../../components/templates/QueryContent';
 import { EMPTY_LIST_MESSAGES } from '../../domain/card';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import { useCardList } from '../../hooks/connected/useCardList';
 import { useAppSelector } from '../../store/hooks';
 import { selectAllChapterIds } from '../../store/selectors';
@@ -38,7 +38,7 @@ export function MyCards({ navigation }: ScreenProps<'MyCards'>) {
             <>
               <CardList
                 cards={cards}
-                header={<AppText color="caption">{formatCount(cardIds.length, 'card')}</AppText>}
+                header={<AppText color="caption">{formatQuantity(cardIds.length, 'card')}</AppText>}
                 onEndReached={loadNextPage}
               />
               <FooterBar isAboveTabBar>

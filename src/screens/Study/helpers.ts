@@ -1,5 +1,5 @@
 import type { ShuffledQuestion } from '../../domain/attempt';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import type { CardSession } from '../../domain/session';
 
 export function getOptionLetter(index: number): string {
@@ -17,7 +17,7 @@ export function buildQuestionSpeech(question: ShuffledQuestion, isAnswered: bool
 }
 
 export function describeCompletedSession({ cardIds, cursor }: CardSession): string {
-  const cardsText = `You went through ${formatCount(cardIds.length, 'card')}.`;
+  const cardsText = `You went through ${formatQuantity(cardIds.length, 'card')}.`;
   return cursor.knownCount + cursor.unknownCount === 0
     ? cardsText
     : `${cardsText} You knew ${cursor.knownCount} and didn't know ${cursor.unknownCount}.`;

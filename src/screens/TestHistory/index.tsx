@@ -8,7 +8,7 @@ import { NO_TEST_TEXT } from '../../components/organisms/progressText';
 import { describeTestResult } from '../../components/organisms/ScoreHistory/helpers';
 import { InnerPage } from '../../components/templates/Page';
 import { QueryContent } from '../../components/templates/QueryContent';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import type { ProgressReport } from '../../domain/progress/report';
 import { findSameDayRetakeIds } from '../../domain/progress/testStatistics';
 import { useProgressReport } from '../../hooks/connected/useProgressReport';
@@ -48,7 +48,7 @@ const HistoryList = memo(({ report, params }: HistoryListProps) => {
       windowSize={7}
       contentContainerStyle={[layout.pageContent, styles.listContent]}
       ListHeaderComponent={
-        <AppText color="caption">{formatCount(results.length, 'test')}, newest first</AppText>
+        <AppText color="caption">{formatQuantity(results.length, 'test')}, newest first</AppText>
       }
       renderItem={({ item: result }) => (
         <Surface padding="none">

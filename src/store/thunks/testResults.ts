@@ -1,5 +1,5 @@
 import { listAnsweredQuestions, type TestAttempt } from '../../domain/attempt';
-import { formatCount } from '../../domain/format';
+import { formatQuantity } from '../../domain/format';
 import type { AsyncAppThunk } from '../createAppStore';
 import { showNotice } from '../slices/toast';
 import { runWrite, type WriteThunk } from './runWrite';
@@ -38,6 +38,6 @@ export function flagWrongAnswers(attempt: TestAttempt): WriteThunk {
   return runWrite('flagWrong', async (dispatch, _getState, { repository }) => {
     const cardIds = listWrongCardIds(attempt);
     await repository.setFlagged(cardIds, true);
-    dispatch(showNotice(`${formatCount(cardIds.length, 'card')} flagged`));
+    dispatch(showNotice(`${formatQuantity(cardIds.length, 'card')} flagged`));
   });
 }

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { TabName } from '../../../src/types/routes';
+import type { RootScreenName } from '../../../src/types/routes';
 
 /** Covers the simulation of the largest sample on a busy machine. */
 const LAUNCH_TIMEOUT_MS = 90_000;
@@ -35,7 +35,7 @@ export async function fillField(page: Page, label: string, text: string): Promis
   await page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).fill(text);
 }
 
-export async function openTab(page: Page, name: TabName): Promise<void> {
+export async function openTab(page: Page, name: RootScreenName): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
 

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, formatShortDate, type EpochDay } from '../../../domain/calendar';
 import { getAt, getById } from '../../../domain/collections';
 import { getChapterTitle, type Catalog } from '../../../domain/content';
-import { formatCount, formatDuration, formatPercent } from '../../../domain/format';
+import { formatQuantity, formatDuration, formatPercent } from '../../../domain/format';
 import type { ScorePoint, ScoreSeries } from '../../../domain/progress/scoreSeries';
 import type { TestResult } from '../../../domain/progress/snapshot';
 import { getTestPercent } from '../../../domain/progress/testStatistics';
@@ -37,7 +37,7 @@ export function describePoint(point: ScorePoint, catalog: Catalog, today: EpochD
   }
   const { firstDay, lastDay } = getPointPeriod(point);
   return {
-    title: `${formatPercent(point.percent)} · average of ${formatCount(point.results.length, 'test')}`,
+    title: `${formatPercent(point.percent)} · average of ${formatQuantity(point.results.length, 'test')}`,
     caption: [...new Set([firstDay, lastDay])].map(day => formatShortDate(day, today)).join(' to '),
   };
 }
@@ -59,7 +59,7 @@ export function describeSeries(
   today: EpochDay,
 ): string {
   return (
-    `Line chart of ${formatCount(statistics.count, 'test score')} from ` +
+    `Line chart of ${formatQuantity(statistics.count, 'test score')} from ` +
     `${formatShortDate(firstDay, today)} to ${formatShortDate(lastDay, today)}. ` +
     `First ${formatPercent(statistics.firstPercent)}, latest ${formatPercent(statistics.latestPercent)}.`
   );

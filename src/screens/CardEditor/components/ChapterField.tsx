@@ -4,7 +4,7 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Row } from '../../../components/atoms/Flex';
 import { Icon } from '../../../components/atoms/Icon';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { FormField } from '../../../components/molecules/FormField';
+import { LabelledField } from '../../../components/molecules/LabelledField';
 import { PickerSheet } from '../../../components/organisms/PickerSheet';
 import { getById } from '../../../domain/collections';
 import { useAppSelector } from '../../../store/hooks';
@@ -29,7 +29,7 @@ export function ChapterField({ chapterId, errorMessage, onChange }: ChapterField
   }
 
   return (
-    <FormField label="Chapter" errorMessage={errorMessage}>
+    <LabelledField label="Chapter" errorMessage={errorMessage}>
       <Touchable aria-label={`Chapter: ${valueText}`} onPress={openPicker}>
         <Row style={styles.chapterValue}>
           <AppText
@@ -51,6 +51,6 @@ export function ChapterField({ chapterId, errorMessage, onChange }: ChapterField
           onClose={() => setIsOpen(false)}
         />
       )}
-    </FormField>
+    </LabelledField>
   );
 }

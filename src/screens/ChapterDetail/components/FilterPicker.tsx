@@ -4,7 +4,7 @@ import { Column } from '../../../components/atoms/Flex';
 import { PillGroup } from '../../../components/molecules/PillGroup';
 import { Section } from '../../../components/molecules/Section';
 import { CARD_FILTER_LABELS, CARD_FILTERS, type CardFilter } from '../../../domain/card';
-import { formatCount } from '../../../domain/format';
+import { formatQuantity } from '../../../domain/format';
 import { getFilterCount, type CardCounts } from '../../../domain/progress/cardCounts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
@@ -28,7 +28,7 @@ export function FilterPicker({ chapterId, counts, filter, onChange }: FilterPick
           value={filter}
           onChange={onChange}
         />
-        {cardCount > 0 && <AppText color="caption">{formatCount(cardCount, 'card')}</AppText>}
+        {cardCount > 0 && <AppText color="caption">{formatQuantity(cardCount, 'card')}</AppText>}
         {filter === 'own' && (
           <Button
             label="Add card"

@@ -5,7 +5,7 @@ import { NO_TEST_TEXT } from '../../../components/organisms/progressText';
 import { ScoreHistory } from '../../../components/organisms/ScoreHistory';
 import type { EpochDay } from '../../../domain/calendar';
 import { getAt } from '../../../domain/collections';
-import { formatCount, formatFraction } from '../../../domain/format';
+import { formatQuantity, formatFraction } from '../../../domain/format';
 import type { ChapterProgress } from '../../../domain/progress/chapterProgress';
 import { buildScoreSeries } from '../../../domain/progress/scoreSeries';
 import { useLaunchStudy } from '../../../hooks/connected/useLaunchStudy';
@@ -29,7 +29,7 @@ export function ChapterTests({ chapter, today }: { chapter: ChapterProgress; tod
             icon="clipboardCheck"
             tint="purple"
             title={NO_TEST_TEXT}
-            message={`Tests earn half of the score. This chapter has ${formatCount(quizSets.length, 'quiz', 'quizzes')}.`}
+            message={`Tests earn half of the score. This chapter has ${formatQuantity(quizSets.length, 'quiz', 'quizzes')}.`}
             action={{
               label: 'Take a test',
               onPress: () => launchStudy(startQuiz(getAt(quizSets, 0).id)),

@@ -6,7 +6,7 @@ import { Section } from '../../../components/molecules/Section';
 import { BottomSheet } from '../../../components/organisms/BottomSheet';
 import { MasteryRow } from '../../../components/organisms/MasteryRow';
 import { describeLatestAndBest } from '../../../components/organisms/progressText';
-import { formatCount } from '../../../domain/format';
+import { formatQuantity } from '../../../domain/format';
 import type { ChapterProgress } from '../../../domain/progress/chapterProgress';
 import { rankByScore } from '../../../domain/progress/ranking';
 import { listTopicProgress, type TopicProgress } from '../../../domain/progress/topicProgress';
@@ -35,14 +35,14 @@ function TopicSheet({ chapterId, topic, onClose }: TopicSheetProps) {
       <LinkRow
         appearance={{ icon: 'layers', tint: 'green' }}
         title="Study the cards"
-        caption={formatCount(counts.total, 'card')}
+        caption={formatQuantity(counts.total, 'card')}
         onPress={() => closeAndLaunch(startTopicCards(chapterId, topicId))}
       />
       {quizSet && (
         <LinkRow
           appearance={{ icon: 'clipboardCheck', tint: 'blue' }}
           title={openTest ? 'Continue the quiz' : 'Take the quiz'}
-          caption={formatCount(quizSet.questionCount, 'question')}
+          caption={formatQuantity(quizSet.questionCount, 'question')}
           onPress={() => closeAndLaunch(startQuiz(quizSet.id))}
         />
       )}

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/atoms/Icon';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { ChoiceRow } from '../../../components/molecules/ChoiceRow';
 import { BottomSheet } from '../../../components/organisms/BottomSheet';
-import { formatCount, formatFraction } from '../../../domain/format';
+import { formatQuantity, formatFraction } from '../../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectCatalog, selectDashboardChapterIds, selectSettings } from '../../../store/selectors';
 import { saveSettings } from '../../../store/thunks/settings';
@@ -44,7 +44,9 @@ function ChapterPickerSheet({ onClose }: { onClose: () => void }) {
       />
       <Button
         label={
-          selectedCount === 0 ? 'Choose a chapter' : `Show ${formatCount(selectedCount, 'chapter')}`
+          selectedCount === 0
+            ? 'Choose a chapter'
+            : `Show ${formatQuantity(selectedCount, 'chapter')}`
         }
         disabled={selectedCount === 0}
         onPress={saveSelection}

@@ -11,7 +11,7 @@ import { SelectionStepper } from '../../../components/molecules/SelectionStepper
 import { TitledRow } from '../../../components/molecules/TitledRow';
 import { formatDay, type EpochDay } from '../../../domain/calendar';
 import { getAt } from '../../../domain/collections';
-import { formatCount } from '../../../domain/format';
+import { formatQuantity } from '../../../domain/format';
 import { CALENDAR_WEEK_COUNT, type CalendarDay } from '../../../domain/progress/studyDays';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { layout } from '../../../theme';
@@ -22,7 +22,7 @@ export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today:
   const selected = calendar.find(({ day }) => day === chosenDay) ?? getAt(calendar, -1);
   const selectedIndex = calendar.indexOf(selected);
   const studyDayCount = calendar.filter(({ total }) => total !== null).length;
-  const summary = `${formatCount(studyDayCount, 'study day')} in ${CALENDAR_WEEK_COUNT} weeks`;
+  const summary = `${formatQuantity(studyDayCount, 'study day')} in ${CALENDAR_WEEK_COUNT} weeks`;
   const dayTitle = selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM');
   const dayCaption = describeDayTotal(selected.total);
   useAnnouncement(chosenDay === null ? null : `${dayTitle}. ${dayCaption}`);

@@ -5,7 +5,7 @@ import { Icon } from '../../../components/atoms/Icon';
 import { Surface } from '../../../components/atoms/Surface';
 import { Touchable } from '../../../components/atoms/Touchable';
 import type { CardFilter } from '../../../domain/card';
-import { formatCount } from '../../../domain/format';
+import { formatQuantity } from '../../../domain/format';
 import type { CardCounts } from '../../../domain/progress/cardCounts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useWrappingStyle } from '../../../hooks/useWrappingStyle';
@@ -37,7 +37,7 @@ export function Shortcuts({ counts }: { counts: CardCounts }) {
             <Icon name={icon} color={color} size={22} />
             <View style={styles.shortcutText}>
               <AppText variant="button">{title}</AppText>
-              <AppText variant="caption">{formatCount(counts[filter], 'card')}</AppText>
+              <AppText variant="caption">{formatQuantity(counts[filter], 'card')}</AppText>
             </View>
           </Surface>
         </Touchable>

@@ -6,7 +6,7 @@ import { PillGroup } from '../../../components/molecules/PillGroup';
 import { CardList } from '../../../components/organisms/CardList';
 import { QueryContent } from '../../../components/templates/QueryContent';
 import { ScrollContent } from '../../../components/templates/ScrollContent';
-import { formatCount } from '../../../domain/format';
+import { formatQuantity } from '../../../domain/format';
 import type { SearchSort } from '../../../domain/search/query';
 import { useCardList } from '../../../hooks/connected/useCardList';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -26,13 +26,13 @@ export const SearchResults = memo(({ terms }: { terms: string[] }) => {
     [terms, sort],
   );
   const { query, loadNextPage } = useCardList(requestedSource);
-  useAnnouncement(query.data ? formatCount(query.data.cardIds.length, 'result') : null);
+  useAnnouncement(query.data ? formatQuantity(query.data.cardIds.length, 'result') : null);
 
   function renderHeader(resultCount: number) {
     return (
       <Row wraps style={styles.resultsHeader}>
         <AppText variant="button" style={styles.resultCount}>
-          {formatCount(resultCount, 'result')}
+          {formatQuantity(resultCount, 'result')}
         </AppText>
         <PillGroup
           label="Sort order"

@@ -5,19 +5,19 @@ import { colors, radii } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Flex';
 
-export interface FormFieldProps {
+export interface LabelledFieldProps {
   label: string;
   errorMessage?: string | null;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** A label above an outlined box that holds `children`, with any error beneath it. */
-export function FormField({
+export function LabelledField({
   label,
   errorMessage = null,
   onLayout,
   children,
-}: PropsWithChildren<FormFieldProps>) {
+}: PropsWithChildren<LabelledFieldProps>) {
   useAnnouncement(errorMessage);
   return (
     <Column gap="xs" onLayout={onLayout}>
