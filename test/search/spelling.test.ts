@@ -4,6 +4,9 @@ test.each([
   ['hemoglobin', 'Fetal haemoglobin', ['haemoglobin']],
   ['haemoglobin', 'Fetal hemoglobin', ['hemoglobin']],
   ['muscle fiber', 'A muscle fibre', ['muscle', 'fibre']],
+  ['t-cell', 'A helper T cell', ['T cell']],
+  ['beta-cells', 'Pancreatic β‑cells', ['β‑cells']],
+  ['myelin?', 'The myelin sheath', ['myelin']],
   ['heme', 'Iron in haem', ['haem']],
   ['edema wall', 'Oesophageal oedema in the wall', ['oedema', 'wall']],
 ])('%j finds and highlights the other spelling in %j', async (typedText, front, highlights) => {
@@ -21,6 +24,12 @@ test.each([
   ['fibres', 'fibers'],
   ['caecum', 'cecum'],
   ['millilitres', 'milliliters'],
+  ['luteinising', 'luteinizing'],
+  ['keratinised', 'keratinized'],
+  ['paralysed', 'paralyzed'],
+  ['manoeuvre', 'maneuver'],
+  ['defences', 'defenses'],
+  ['gonadotrophin', 'gonadotropin'],
   ['depolarisation', 'depolarization'],
 ])('every prefix of %s and of %s finds and highlights both', async (...spellings) => {
   const app = await launchWithFronts(spellings);
@@ -40,6 +49,8 @@ test.each([
   ['haem', 'Haemostasis', ['A chemical bond', 'Left hemisphere', 'Mathematics']],
   ['aemic', 'Anemic', ['Systemic circulation', 'A chemical bond']],
   ['oestr', 'Estrogen', ['Macrophages destroy microbes']],
+  ['oo', 'An oocyte', ['The oesophagus', 'Pitting oedema']],
+  ['cl-', 'Cl⁻ shift', ['HCl in muscle']],
   ['faec', 'Feces', ['An infection']],
   ['labour', 'Stages of labor', ['A laboratory test']],
 ])('%j finds %j but not %j', async (typedText, front, unrelatedFronts) => {

@@ -1,6 +1,9 @@
 export const DIALECTS = ['british', 'american'] as const;
 export type Dialect = (typeof DIALECTS)[number];
 
+/** Both dialects replace these with a space, so "T-cell" and "T cell" match each other. */
+export const INNER_HYPHENS = /\b-\b/g;
+
 const AMERICAN_BY_BRITISH_STEM = {
   haem: 'hem',
   aemi: 'emi',
@@ -10,6 +13,12 @@ const AMERICAN_BY_BRITISH_STEM = {
   pnoea: 'pnea',
   rrhoea: 'rrhea',
   coeliac: 'celiac',
+  coerul: 'cerul',
+  phaeo: 'pheo',
+  naev: 'nev',
+  praevia: 'previa',
+  taenia: 'tenia',
+  manoeuvre: 'maneuver',
   foet: 'fet',
   caec: 'cec',
   faec: 'fec',
@@ -26,24 +35,41 @@ const AMERICAN_BY_BRITISH_STEM = {
   humour: 'humor',
   labour: 'labor',
   odour: 'odor',
+  avour: 'avor',
+  vapour: 'vapor',
+  behaviour: 'behavior',
+  neighbour: 'neighbor',
+  defence: 'defense',
+  mould: 'mold',
+  otrophin: 'otropin',
+  disc: 'disk',
   grey: 'gray',
   leuco: 'leuko',
   sulph: 'sulf',
   ageing: 'aging',
-  isation: 'ization',
-  polaris: 'polariz',
+  is: 'iz',
+  lys: 'lyz',
 };
 
-/** American stems that also occur in unrelated words ("chemical", "destroy") need a context. */
+/** Stems that also occur in unrelated words ("chemical") or in their own British form need a context. */
 const STEM_PATTERNS: Record<string, string> = {
   hem: '(?<![ct])hem(?=[aeo])',
-  emi: '(?<!syst)emi(?=as?\\b|c\\b)',
+  emi: '(?<!a|syst)emi(?=as?\\b|c\\b)',
+  esoph: '(?<!o)esoph',
+  edem: '(?<!o)edem',
   estr: '\\bestr',
+  nev: '\\bnev(?=us|i\\b)',
   fet: '\\bfet(?=al|us)',
   fec: '\\bfec(?=al|es)',
+  esthe: '(?<!a)esthe',
   liter: 'liter(?=s?\\b)',
   labor: 'labor(?!at)',
+  disc: 'disc(?=s?\\b)',
   aging: '\\baging',
+  is: 'is(?<=[a-z]{5})(?=e[drs]?\\b|ing|ation|able)',
+  iz: 'iz(?<=[a-z]{5})(?=e[drs]?\\b|ing|ation|able)',
+  lys: 'lys(?=e[ds]?\\b|ing)',
+  '-': INNER_HYPHENS.source,
 };
 
 interface Respelling {
@@ -52,8 +78,9 @@ interface Respelling {
 }
 
 function createRespelling(stemPairs: [from: string, to: string][]): Respelling {
-  const alternatives = stemPairs.map(([stem]) => STEM_PATTERNS[stem] ?? stem);
-  return { pattern: new RegExp(alternatives.join('|'), 'g'), replacements: new Map(stemPairs) };
+  const replacements = new Map(stemPairs).set('-', ' ');
+  const alternatives = [...replacements.keys()].map(stem => STEM_PATTERNS[stem] ?? stem);
+  return { pattern: new RegExp(alternatives.join('|'), 'g'), replacements };
 }
 
 const STEM_PAIRS = Object.entries(AMERICAN_BY_BRITISH_STEM);
