@@ -41,8 +41,12 @@ export function formatDay(day: EpochDay, pattern: string): string {
   return format(new Date(1970, 0, 1 + day, 12), pattern);
 }
 
-/** Formats `day` as "7 Jan", adding the year once the date alone could be ambiguous. */
-export function formatShortDate(day: EpochDay, today: EpochDay): string {
+/** Returns the pattern for "7 Jan", with the year if the two days are far enough apart to need it. */
+export function getShortDatePattern(day: EpochDay, referenceDay: EpochDay): string {
   const maxDaysWithoutYear = 180;
-  return formatDay(day, Math.abs(today - day) > maxDaysWithoutYear ? 'd MMM yyyy' : 'd MMM');
+  return Math.abs(referenceDay - day) > maxDaysWithoutYear ? 'd MMM yyyy' : 'd MMM';
+}
+
+export function formatShortDate(day: EpochDay, today: EpochDay): string {
+  return formatDay(day, getShortDatePattern(day, today));
 }

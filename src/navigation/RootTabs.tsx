@@ -19,7 +19,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function RootTabs() {
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={navigationTheme}>
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {TABS.map(tab => (
           <Tabs.Screen key={tab.name} name={`${tab.name}Tab`}>

@@ -18,7 +18,11 @@ export function TabStack({ tab }: { tab: TabDefinition }) {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      screenOptions={{
+        title: 'Osteon',
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+      }}
     >
       <Stack.Screen name={tab.name} component={tab.rootScreen} />
       <Stack.Screen name="ChapterDetail" component={ChapterDetail} />

@@ -179,10 +179,10 @@ test('9. Dashboard ranking', async () => {
 
   await openTab('Dashboard');
   expect(getSection('Strongest chapters').getByLabelText(/, score /)).toHaveAccessibleName(
-    `${cell.chapter.title}, score 45, Mastery 0% · Tests 90% (1 taken)`,
+    `${cell.chapter.title}, score 45, Mastery 0% (0 of ${cell.cards.length}) · Tests 90% (1 taken)`,
   );
   expect(getSection('Weakest chapters').getByLabelText(/, score /)).toHaveAccessibleName(
-    `${blood.chapter.title}, score 20, Mastery 0% · Tests 40% (1 taken)`,
+    `${blood.chapter.title}, score 20, Mastery 0% (0 of ${blood.cards.length}) · Tests 40% (1 taken)`,
   );
 });
 

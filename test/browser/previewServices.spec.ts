@@ -43,10 +43,19 @@ test('without a voice, Speak shows a notice', async ({ page }) => {
   await expect(getButton(page, 'Speak')).toBeVisible();
 });
 
-test('a picked image is downsized and survives a reload', async ({ page }) => {
-  const cardImage = page.getByRole('img', { name: 'Card image' }).last();
+test('a picked image is downsized', async ({ page }) => {
   await pressButton(page, 'Edit');
+
   await pickImageFile(page, await createPng(2560, 1280));
+
+  const cardImage = page.getByRole('img', { name: 'Card image' }).last();
+  await expect(cardImage).toHaveJSProperty('naturalWidth', 1280);
+  await expect(cardImage).toHaveJSProperty('naturalHeight', 640);
+});
+
+test('a saved image survives a reload', async ({ page }) => {
+  await pressButton(page, 'Edit');
+  await pickImageFile(page, await createPng(200, 100));
   await expect(getButton(page, 'Remove image')).toBeVisible();
   await pressButton(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('Card saved');
@@ -54,8 +63,10 @@ test('a picked image is downsized and survives a reload', async ({ page }) => {
   await reloadApp(page);
   await pressButton(page, /^Resume/);
 
-  await expect(cardImage).toHaveJSProperty('naturalWidth', 1280);
-  await expect(cardImage).toHaveJSProperty('naturalHeight', 640);
+  await expect(page.getByRole('img', { name: 'Card image' }).last()).toHaveJSProperty(
+    'naturalWidth',
+    200,
+  );
 });
 
 test('a file that is not an image is refused, and the card still saves', async ({ page }) => {

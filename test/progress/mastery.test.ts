@@ -3,7 +3,7 @@ import { getMastery } from '../../src/domain/mastery';
 import { countWorkCards } from '../../src/domain/progress/workGroups';
 import { resetProgress } from '../../src/store/thunks/progress';
 import { dispatchWrite, launchApp } from '../support/headlessApp';
-import { loadReport, rateCards } from '../support/storeActions';
+import { loadReport, recordRatings } from '../support/storeActions';
 import { listChapterCardIds } from './realContent';
 
 const CHAPTER_ID = 9;
@@ -19,7 +19,7 @@ test('three known ratings master a card, an unknown one demotes it, and one more
   const masteries = [];
 
   for (const rating of ['known', 'known', 'known', 'unknown', 'known']) {
-    await rateCards(app, [firstCardId], rating);
+    await recordRatings(app, [firstCardId], rating);
     masteries.push(getMastery(await app.repository.loadCardProgress(firstCardId)));
   }
 
@@ -30,7 +30,7 @@ test('the seen total counts distinct cards while the day counts every rating', a
   const app = await launchApp();
 
   for (const cardId of [firstCardId, firstCardId, firstCardId, secondCardId]) {
-    await rateCards(app, [cardId], 'known');
+    await recordRatings(app, [cardId], 'known');
   }
 
   const { counts, calendar } = await loadReport(app);
@@ -40,7 +40,7 @@ test('the seen total counts distinct cards while the day counts every rating', a
 
 test('a reset after 12 missed cards leaves none missed and the dashboard empty', async () => {
   const app = await launchApp();
-  await rateCards(app, cardIds.slice(0, 12), 'unknown');
+  await recordRatings(app, cardIds.slice(0, 12), 'unknown');
   expect(countMissedCards(await loadReport(app))).toBe(12);
 
   await dispatchWrite(app, resetProgress());

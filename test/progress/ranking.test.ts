@@ -6,7 +6,7 @@ import {
   answerNextQuestion,
   loadReport,
   masterCards,
-  rateCards,
+  recordRatings,
   saveDraft,
   takeQuiz,
 } from '../support/storeActions';
@@ -24,11 +24,11 @@ async function loadChapter(app) {
 test('a chapter with no test is ranked from its tenth seen card', async () => {
   const app = await launchApp();
 
-  await rateCards(app, cardIds.slice(0, 9), 'known');
+  await recordRatings(app, cardIds.slice(0, 9), 'known');
   expect((await loadReport(app)).selection.ranking.ranked).toEqual([]);
   expect(describeRankingRequirement(await loadChapter(app))).toBe('See 1 more card or take a test');
 
-  await rateCards(app, [cardIds[9]], 'known');
+  await recordRatings(app, [cardIds[9]], 'known');
   expect(listIds((await loadReport(app)).selection.ranking.ranked)).toEqual([CHAPTER_ID]);
 });
 

@@ -1,6 +1,6 @@
 import { formatDay } from '../../src/domain/calendar';
 import { launchApp } from '../support/headlessApp';
-import { loadReport, rateCards } from '../support/storeActions';
+import { loadReport, recordRatings } from '../support/storeActions';
 import { listChapterCardIds } from './realContent';
 
 const [cardId] = listChapterCardIds(1);
@@ -16,7 +16,7 @@ beforeEach(async () => {
 async function rateAtTimes(isoTimes) {
   for (const isoTime of isoTimes) {
     app.clock.setTime(isoTime);
-    await rateCards(app, [cardId], 'known');
+    await recordRatings(app, [cardId], 'known');
   }
 }
 
@@ -30,7 +30,7 @@ test('a streak of 4 through yesterday becomes 5 after a rating, with no restart'
   app.clock.setTime('2026-06-05T10:00-04:00');
   expect((await loadReport(app)).streak.currentDays).toBe(4);
 
-  await rateCards(app, [cardId], 'known');
+  await recordRatings(app, [cardId], 'known');
 
   expect((await loadReport(app)).streak.currentDays).toBe(5);
 });

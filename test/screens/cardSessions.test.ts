@@ -66,10 +66,15 @@ describe('Learning', () => {
     expect(screen.getByText('Study some cards to see statistics')).toBeOnTheScreen();
   });
 
-  test('the last card leads to a summary and clears Resume', async () => {
+  test('the last card leads to a summary of the ratings', async () => {
     await rateCards('Knew it', 3);
     await rateCards("Didn't know");
-    expect(screen.getByText(/You knew 3 and didn't know 1/)).toBeOnTheScreen();
+
+    expect(screen.getByText(/3 “Knew it”, 1 “Didn't know”/)).toBeOnTheScreen();
+  });
+
+  test('completing the session clears Resume', async () => {
+    await rateCards('Knew it', 4);
 
     await pressControl('Done');
     await pressControl('Go back');

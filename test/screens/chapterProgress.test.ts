@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { masterCards, rateCards as recordRatings } from '../support/storeActions';
+import { masterCards, recordRatings } from '../support/storeActions';
 import { renderAppAfter } from '../support/renderApp';
 import { getCardFront, getControl } from '../support/screenQueries';
 import { pressControl } from '../support/userEvents';

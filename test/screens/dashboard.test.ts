@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { setFlagged } from '../../src/store/thunks/cardActions';
-import { masterCards, rateCards as recordRatings, takeQuiz } from '../support/storeActions';
+import { masterCards, recordRatings, takeQuiz } from '../support/storeActions';
 import {
   advanceTimers,
   renderApp,

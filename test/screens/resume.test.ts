@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createSyntheticChapter } from '../support/syntheticChapter';
-import { rateCards as recordRatings, saveDraft } from '../support/storeActions';
+import { recordRatings, saveDraft } from '../support/storeActions';
 import { advanceTimers, renderApp, renderAppAfter, restartApp } from '../support/renderApp';
 import { getCardFront, getControl, getSessionPosition } from '../support/screenQueries';
 import { enterText, pressControl, scrollHandout } from '../support/userEvents';
 import {
   addOwnCard,
+  openChapter,
   openTab,
   pressRepeatedly,
   rateCards,
@@ -197,4 +198,20 @@ test('"Nothing left in this filter" disappears once the filter has a card again'
   await pressControl('Save');
 
   expect(screen.queryByText('Nothing left in this filter')).not.toBeOnTheScreen();
+});
+
+test('resuming a dashboard set whose only card was deleted says that nothing is left', async () => {
+  await renderApp();
+  await addOwnCard();
+  await openChapter('Chapter 1');
+  await pressControl('Your progress');
+  await pressControl(/^My cards,/);
+  await pressControl('Study the cards');
+  await pressControl('Edit');
+  await pressControl('Delete');
+  await pressControl('Delete card');
+
+  await resumeFromHome();
+
+  expect(screen.getByText('Nothing left in this filter')).toBeOnTheScreen();
 });

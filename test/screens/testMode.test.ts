@@ -12,6 +12,7 @@ import {
 } from '../support/screenQueries';
 import { pressControl, tapElement } from '../support/userEvents';
 import {
+  addComment,
   answerQuestions,
   chooseAnswer,
   openTab,
@@ -183,4 +184,14 @@ describe('a test of four questions', () => {
 
     expect(getControl('Quiz 1-2', 'radio')).toBeChecked();
   });
+});
+
+test("a question's feedback shows its card's comment", async () => {
+  const app = await renderApp();
+  await startSession('Test');
+  await chooseAnswer(app, 'wrong');
+
+  await addComment('My mnemonic');
+
+  expect(screen.getByText('My mnemonic')).toBeOnTheScreen();
 });

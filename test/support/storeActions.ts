@@ -8,7 +8,7 @@ import { answerQuestion } from '../../src/store/thunks/takeTest';
 import { dispatchWrite } from './headlessApp';
 
 /** Opens `cardIds` in Learning and gives each card `rating`. */
-export async function rateCards(app, cardIds, rating) {
+export async function recordRatings(app, cardIds, rating) {
   await dispatchWrite(app, startFixedSet(null, cardIds));
   await rateActiveCards(app, rating);
 }
@@ -20,9 +20,9 @@ export async function rateActiveCards(app, rating) {
 }
 
 export async function masterCards(app, cardIds) {
-  await rateCards(app, cardIds, 'known');
-  await rateCards(app, cardIds, 'known');
-  await rateCards(app, cardIds, 'known');
+  await recordRatings(app, cardIds, 'known');
+  await recordRatings(app, cardIds, 'known');
+  await recordRatings(app, cardIds, 'known');
 }
 
 export function getActiveAttempt(app) {

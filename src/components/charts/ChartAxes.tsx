@@ -1,5 +1,5 @@
 import { G, Line } from 'react-native-svg';
-import { formatDay, type EpochDay } from '../../domain/calendar';
+import { formatDay, getShortDatePattern, type EpochDay } from '../../domain/calendar';
 import { getAt } from '../../domain/collections';
 import { colors } from '../../theme';
 import { ChartLabel } from './ChartLabel';
@@ -8,7 +8,6 @@ import { createLinearScale, getDayTicks } from './scales';
 export const CHART_HEIGHT = 150;
 const MARGINS = { top: 12, right: 10, bottom: 26, left: 42 };
 const LABEL_GAP = 8;
-const MAX_SPAN_WITHOUT_YEAR = 180;
 const HALF_DATE_LABEL_WIDTH = 32;
 /** A glyph can extend past the end of its text, where the canvas would clip it. */
 const GLYPH_OVERHANG = 2;
@@ -37,7 +36,7 @@ export function createScales({ firstDay, lastDay, valueTicks }: Axes, width: num
 
 export function ChartAxes({ axes, width }: { axes: Axes; width: number }) {
   const { scaleX, scaleY } = createScales(axes, width);
-  const datePattern = axes.lastDay - axes.firstDay > MAX_SPAN_WITHOUT_YEAR ? 'd MMM yyyy' : 'd MMM';
+  const datePattern = getShortDatePattern(axes.firstDay, axes.lastDay);
   return (
     <>
       {axes.valueTicks.map(value => {

@@ -1,5 +1,5 @@
 import type { CardCounts } from '../../domain/progress/cardCounts';
-import type { Performance } from '../../domain/progress/performance';
+import { splitScore, type Performance } from '../../domain/progress/performance';
 import { StackedBar } from './StackedBar';
 
 export function MasteryBar({ counts }: { counts: CardCounts }) {
@@ -15,14 +15,14 @@ export function MasteryBar({ counts }: { counts: CardCounts }) {
 }
 
 /** The two halves of a score out of 100. */
-export function ScoreHalvesBar({ performance: { counts, score } }: { performance: Performance }) {
-  const masteryHalf = counts.masteryPercent / 2;
+export function ScoreHalvesBar({ performance }: { performance: Performance }) {
+  const { masteryHalf, testHalf } = splitScore(performance);
   return (
     <StackedBar
       total={100}
       segments={[
         { value: masteryHalf, color: 'mastered' },
-        { value: score - masteryHalf, color: 'tests' },
+        { value: testHalf, color: 'tests' },
       ]}
     />
   );

@@ -1,6 +1,6 @@
 import { formatQuantity, formatFraction } from '../../domain/format';
 import type { ChapterProgress } from '../../domain/progress/chapterProgress';
-import { SEEN_COUNT_FOR_RANKING } from '../../domain/progress/performance';
+import { SEEN_COUNT_FOR_RANKING, splitScore } from '../../domain/progress/performance';
 import { layout } from '../../theme';
 import { AppText } from '../atoms/AppText';
 import { Column } from '../atoms/Flex';
@@ -17,9 +17,10 @@ function formatDecimal(value: number): string {
 
 function WorkedExample({ chapter }: { chapter: ChapterProgress }) {
   const { title, counts, tests, score } = chapter;
-  const masteryText = `Half of ${counts.masteryPercent}% mastery (${formatFraction(counts.mastered, counts.total)} cards) is ${counts.masteryPercent / 2}`;
+  const { masteryHalf, testHalf } = splitScore(chapter);
+  const masteryText = `Half of ${counts.masteryPercent}% mastery (${formatFraction(counts.mastered, counts.total)} cards) is ${masteryHalf}`;
   const testsText = tests
-    ? `Half of ${formatDecimal(tests.averagePercent)}% over ${formatQuantity(tests.count, 'test')} is ${formatDecimal(tests.averagePercent / 2)}`
+    ? `Half of ${formatDecimal(tests.averagePercent)}% over ${formatQuantity(tests.count, 'test')} is ${formatDecimal(testHalf)}`
     : `${NO_TEST_TEXT}, so this half is not earned yet`;
   return (
     <Well>

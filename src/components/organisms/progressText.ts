@@ -1,4 +1,4 @@
-import { formatInteger, formatPercent } from '../../domain/format';
+import { formatFraction, formatInteger, formatPercent } from '../../domain/format';
 import type { CardCounts } from '../../domain/progress/cardCounts';
 import type { Performance } from '../../domain/progress/performance';
 import type { TestStatistics } from '../../domain/progress/testStatistics';
@@ -41,14 +41,15 @@ export const CARD_TOTALS = {
 } as const;
 
 export function describeMastery({ mastered, learning, total, masteryPercent }: CardCounts): string {
-  return `${mastered} of ${total} mastered, ${formatPercent(masteryPercent)}, ${learning} learning`;
+  return `${formatFraction(mastered, total)} mastered, ${formatPercent(masteryPercent)}, ${learning} learning`;
 }
 
 export function describeScoreHalves({ counts, tests }: Performance): string {
   const testsText = tests
     ? `Tests ${formatPercent(tests.averagePercent)} (${formatInteger(tests.count)} taken)`
     : NO_TEST_TEXT;
-  return `Mastery ${formatPercent(counts.masteryPercent)} · ${testsText}`;
+  const masteredText = formatFraction(counts.mastered, counts.total);
+  return `Mastery ${formatPercent(counts.masteryPercent)} (${masteredText}) · ${testsText}`;
 }
 
 export function describeLatestAndBest(tests: TestStatistics | null): string {

@@ -31,3 +31,8 @@ export function computePerformance(buckets: CardBucket[], results: TestResult[])
     isRankable: counts.seen >= SEEN_COUNT_FOR_RANKING || tests !== null,
   };
 }
+
+export function splitScore({ counts, score }: Performance) {
+  const masteryHalf = computeScore(counts.masteryPercent, null);
+  return { masteryHalf, testHalf: score - masteryHalf };
+}

@@ -20,5 +20,5 @@ export function describeCompletedSession({ cardIds, cursor }: CardSession): stri
   const cardsText = `You went through ${formatQuantity(cardIds.length, 'card')}.`;
   return cursor.knownCount + cursor.unknownCount === 0
     ? cardsText
-    : `${cardsText} You knew ${cursor.knownCount} and didn't know ${cursor.unknownCount}.`;
+    : `${cardsText} Your ratings: ${cursor.knownCount} “Knew it”, ${cursor.unknownCount} “Didn't know”.`;
 }

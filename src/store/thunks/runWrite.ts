@@ -1,4 +1,5 @@
 import type { AsyncAppThunk } from '../createAppStore';
+import { selectIsWritePending } from '../selectors';
 import { showError } from '../slices/toast';
 import { beginWrite, endWrite } from '../slices/writes';
 
@@ -12,7 +13,7 @@ export type WriteThunk<Value = void> = AsyncAppThunk<WriteResult<Value>>;
  */
 export function runWrite<Value>(key: string, write: AsyncAppThunk<Value>): WriteThunk<Value> {
   return async (dispatch, getState) => {
-    if (getState().writes.pendingKeys.includes(key)) {
+    if (selectIsWritePending(getState(), key)) {
       return { isSaved: false };
     }
     dispatch(beginWrite(key));

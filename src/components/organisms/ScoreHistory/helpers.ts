@@ -1,7 +1,12 @@
 import { DAYS_PER_WEEK, formatShortDate, type EpochDay } from '../../../domain/calendar';
 import { getAt, getById } from '../../../domain/collections';
 import { getChapterTitle, type Catalog } from '../../../domain/content';
-import { formatQuantity, formatDuration, formatPercent } from '../../../domain/format';
+import {
+  formatQuantity,
+  formatDuration,
+  formatFraction,
+  formatPercent,
+} from '../../../domain/format';
 import type { ScorePoint, ScoreSeries } from '../../../domain/progress/scoreSeries';
 import type { TestResult } from '../../../domain/progress/snapshot';
 import { getTestPercent } from '../../../domain/progress/testStatistics';
@@ -13,7 +18,7 @@ export function describeTestResult(
   today: EpochDay,
 ) {
   const details = [
-    `${result.correctCount} of ${result.questionCount}`,
+    formatFraction(result.correctCount, result.questionCount),
     getChapterTitle(catalog, result.chapterId),
     formatShortDate(result.day, today),
     formatDuration(result.elapsedMs),

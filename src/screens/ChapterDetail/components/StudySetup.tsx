@@ -41,13 +41,14 @@ export function StudySetup({ report, params }: StudySetupProps) {
   const quizzes = useMemo(() => (chapter ? listQuizProgress(chapter) : []), [chapter]);
   const quiz = mode === 'test' ? findSelectedQuiz(quizzes, chosenQuizId) : undefined;
   const isFilterEmpty = mode !== 'test' && getFilterCount(counts, filter) === 0;
+  // A set opened from the dashboard has the filter 'all', which is never empty itself.
+  const isExhausted =
+    params.isExhausted && filter === params.filter && (isFilterEmpty || filter === 'all');
 
   return (
     <>
       <ScrollContent>
-        {params.isExhausted && isFilterEmpty && filter === params.filter && (
-          <Note icon="info" tint="orange" text="Nothing left in this filter" />
-        )}
+        {isExhausted && <Note icon="info" tint="orange" text="Nothing left in this filter" />}
         <ChapterSummary chapter={chapter} counts={counts} />
         <Section title="Mode">
           <Column gap="xs">

@@ -4,12 +4,12 @@ import { Chip } from '../../../components/atoms/Chip';
 import { Divider } from '../../../components/atoms/Divider';
 import { Column } from '../../../components/atoms/Flex';
 import { Surface } from '../../../components/atoms/Surface';
-import { Note } from '../../../components/molecules/Note';
 import type { Card } from '../../../domain/card';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { getChapterAppearance } from '../../../theme';
 import { styles } from '../styles';
 import { AnswerScrollView } from './AnswerScrollView';
+import { CardComment } from './CardComment';
 import { StoredCardImage } from './StoredCardImage';
 
 interface FlashcardProps {
@@ -42,9 +42,7 @@ export function Flashcard({ card, isRevealed, onReveal }: FlashcardProps) {
                 <AppText variant="cardText" testID="card-back">
                   {card.back}
                 </AppText>
-                {card.comment !== null && (
-                  <Note icon="messageSquare" tint="purple" text={card.comment} />
-                )}
+                <CardComment card={card} />
               </Column>
             )}
           </Surface>

@@ -3,10 +3,10 @@ import { AppText } from '../../../components/atoms/AppText';
 import { Divider } from '../../../components/atoms/Divider';
 import { Surface } from '../../../components/atoms/Surface';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { Note } from '../../../components/molecules/Note';
 import type { Card } from '../../../domain/card';
 import { layout } from '../../../theme';
 import { styles } from '../styles';
+import { CardComment } from './CardComment';
 import { StoredCardImage } from './StoredCardImage';
 import { StudyToolbar } from './StudyToolbar';
 
@@ -31,14 +31,7 @@ export function HandoutItem({ card, startsTopic, isExpanded, onToggle }: Handout
           {/* The key stops a recycled row from displaying the previous card's image. */}
           {card.hasImage && <StoredCardImage key={card.id} cardId={card.id} />}
           <AppText>{card.back}</AppText>
-          {card.comment !== null && (
-            <Note
-              icon="messageSquare"
-              tint="purple"
-              text={card.comment}
-              numberOfLines={isExpanded ? undefined : 1}
-            />
-          )}
+          <CardComment card={card} numberOfLines={isExpanded ? undefined : 1} />
         </Touchable>
         {isExpanded && (
           <>

@@ -14,6 +14,7 @@ import { answerQuestion, pauseTestTimer, resumeTestTimer } from '../../../store/
 import { buildQuestionSpeech } from '../helpers';
 import { AnswerOption } from './AnswerOption';
 import { AnswerScrollView } from './AnswerScrollView';
+import { CardComment } from './CardComment';
 import { SessionProgress } from './SessionProgress';
 import { StudyToolbar } from './StudyToolbar';
 
@@ -27,6 +28,7 @@ export function TestView({ test: { attempt, questionIndex }, cards }: TestViewPr
   const navigation = useStackNavigation();
   const isScreenActive = useIsScreenActive();
   const question = getAt(attempt.questions, questionIndex);
+  const card = getById(cards, question.cardId);
   const answer = attempt.answers[questionIndex];
   const isLastQuestion = questionIndex === attempt.questions.length - 1;
   const verdict = answer?.correct ? 'Correct' : 'Wrong';
@@ -74,13 +76,14 @@ export function TestView({ test: { attempt, questionIndex }, cards }: TestViewPr
                   {verdict}
                 </AppText>
                 {question.explanation !== null && <AppText>{question.explanation}</AppText>}
+                <CardComment card={card} />
               </Surface>
             )}
           </TapGuard>
         )}
       </AnswerScrollView>
       <StudyToolbar
-        card={getById(cards, question.cardId)}
+        card={card}
         speech={buildQuestionSpeech(question, answer !== undefined)}
         isAnswerHidden={!answer}
       />

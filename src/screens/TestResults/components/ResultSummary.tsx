@@ -25,7 +25,7 @@ export function ResultSummary({
   const today = useAppSelector(selectToday);
   const correctCount = countCorrectAnswers(attempt);
   const questionCount = attempt.questions.length;
-  const dateText = attempt.finished ? formatShortDate(attempt.finished.day, today) : 'Unfinished';
+  const dateText = formatShortDate(attempt.finished?.day ?? today, today);
 
   return (
     <Surface padding="xl" gap="lg">
