@@ -32,6 +32,7 @@ module.exports = {
       rules: { 'no-restricted-syntax': ['error', ...colorRestrictions] },
     },
     { files: SHIPPED_FILES, excludedFiles: TEST_FILES, rules: shippedCodeRules.general },
+    { files: ['src/domain/**'], excludedFiles: TEST_FILES, rules: shippedCodeRules.domain },
     { files: ['src/theme/**'], rules: shippedCodeRules.theme },
     { files: ['index.js', 'src/native/**'], rules: shippedCodeRules.native },
   ],

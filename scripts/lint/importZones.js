@@ -10,7 +10,7 @@ const ALLOWED_IMPORTS = {
   native: ['database', 'services', 'domain'],
   theme: [],
   types: ['domain'],
-  hooks: ['store', 'types', 'domain'],
+  hooks: ['store', 'theme', 'types', 'domain'],
   components: ['theme', 'hooks', 'domain'],
   screens: ['components', 'store', 'theme', 'hooks', 'types', 'domain'],
   navigation: ['screens', 'components', 'theme', 'hooks', 'types'],

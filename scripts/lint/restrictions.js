@@ -82,10 +82,29 @@ const general = {
   'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
 };
 
+const DOMAIN_MESSAGE = 'The domain is pure: it has no UI, and takes time and seeds as arguments.';
+
+const domain = {
+  'no-restricted-imports': [
+    ...general['no-restricted-imports'],
+    ...addMessage(['react', 'react-native'], DOMAIN_MESSAGE),
+  ],
+  'no-restricted-properties': [
+    ...general['no-restricted-properties'],
+    { object: 'Date', property: 'now', message: DOMAIN_MESSAGE },
+    { object: 'Math', property: 'random', message: DOMAIN_MESSAGE },
+  ],
+  'no-restricted-syntax': [
+    ...general['no-restricted-syntax'],
+    { selector: 'NewExpression[callee.name="Date"][arguments.length=0]', message: DOMAIN_MESSAGE },
+  ],
+};
+
 module.exports = {
   colorRestrictions,
   shippedCodeRules: {
     general,
+    domain,
     theme: { 'no-restricted-syntax': 'off' },
     native: { 'no-restricted-imports': ['error', ...importRestrictions] },
   },
