@@ -32,7 +32,7 @@ test('the dashboard keeps its scroll position after studying', async ({ page }) 
   await launchApp(page, '/?sample=six-weeks');
   await openTab(page, 'Dashboard');
   const studyNext = getButton(page, /^Study next/);
-  const todayTotals = getSection(page, 'Study days').locator('[aria-live]');
+  const todayTotals = getSection(page, 'Study days').getByText(/ratings/);
   const initialTotalsText = await todayTotals.innerText();
   await studyNext.evaluate(element => element.scrollIntoView());
   await expect(getButton(page, /^Cards seen/)).not.toBeInViewport();
