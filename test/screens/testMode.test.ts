@@ -195,3 +195,16 @@ test("a question's feedback shows its card's comment", async () => {
 
   expect(screen.getByText('My mnemonic')).toBeOnTheScreen();
 });
+
+test('reviewing an earlier attempt writes nothing', async () => {
+  const app = await renderApp();
+  await startSession('Test');
+  await answerQuestions(app, { correctCount: 4 });
+  await returnToTab('Dashboard');
+  const runBatch = jest.spyOn(app.driver, 'runBatch');
+
+  await pressControl('Review');
+
+  expect(screen.getByLabelText('Score: 4 of 4')).toBeOnTheScreen();
+  expect(runBatch).not.toHaveBeenCalled();
+});

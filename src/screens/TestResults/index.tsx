@@ -21,14 +21,16 @@ import { ResultSummary } from './components/ResultSummary';
 const LOADING_HEIGHTS = [180, 32, 160, 160];
 
 function ResultsContent({ review }: { review: AttemptReview }) {
-  const { attempt, hasOpenRetake } = review;
+  const { attempt, hasOpenRetake, isResumeTarget } = review;
   const dispatch = useAppDispatch();
   const goBack = useGoBack();
   const launchStudy = useLaunchStudy('replace');
 
   useEffect(() => {
-    dispatch(acknowledgeResults(attempt.id));
-  }, [dispatch, attempt.id]);
+    if (isResumeTarget) {
+      dispatch(acknowledgeResults(attempt.id));
+    }
+  }, [dispatch, attempt.id, isResumeTarget]);
 
   return (
     <>

@@ -9,6 +9,8 @@ export interface AttemptReview {
   hasUnflaggedWrongCards: boolean;
   /** Whether a later attempt at the same quiz set is unfinished. */
   hasOpenRetake: boolean;
+  /** True until the results have been displayed once. */
+  isResumeTarget: boolean;
 }
 
 function listWrongCardIds(attempt: TestAttempt): string[] {
@@ -19,10 +21,12 @@ export function loadAttemptReview(attemptId: string): AsyncAppThunk<AttemptRevie
   return async (_dispatch, _getState, { repository }) => {
     const attempt = await repository.loadAttempt(attemptId);
     const wrongCards = await repository.loadCards(listWrongCardIds(attempt));
+    const session = await repository.loadSession();
     return {
       attempt,
       hasUnflaggedWrongCards: wrongCards.some(card => !card.isFlagged),
       hasOpenRetake: (await repository.findOpenAttemptId(attempt.quizSetId)) !== null,
+      isResumeTarget: session?.mode === 'test' && session.attemptId === attemptId,
     };
   };
 }
