@@ -1,6 +1,6 @@
 import { getAt } from '../collections';
 import { foldText } from './foldText';
-import { DIALECTS, findStemReplacements, respellText, type Dialect } from './spelling';
+import { applyReplacements, DIALECTS, findStemReplacements, type Dialect } from './spelling';
 
 /** UTF-16 offsets; `end` is exclusive. */
 export interface TextRange {
@@ -40,8 +40,9 @@ function getSourceRange({ sourceRanges }: MappedText, start: number, end: number
 }
 
 function respellWithRanges(mapped: MappedText, dialect: Dialect): MappedText {
+  const replacements = findStemReplacements(mapped.text, dialect);
   const sourceRanges = [...mapped.sourceRanges];
-  for (const { start, end, replacement } of findStemReplacements(mapped.text, dialect).reverse()) {
+  for (const { start, end, replacement } of [...replacements].reverse()) {
     const stemRange = getSourceRange(mapped, start, end);
     sourceRanges.splice(
       start,
@@ -49,7 +50,7 @@ function respellWithRanges(mapped: MappedText, dialect: Dialect): MappedText {
       ...Array<TextRange>(replacement.length).fill(stemRange),
     );
   }
-  return { text: respellText(mapped.text, dialect), sourceRanges };
+  return { text: applyReplacements(mapped.text, replacements), sourceRanges };
 }
 
 function findTermRanges(mapped: MappedText, term: string): TextRange[] {
@@ -85,6 +86,9 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 
 /** Returns the sorted, disjoint ranges of `sourceText` that match any of the folded `terms`. */
 export function findMatchRanges(sourceText: string, terms: string[]): TextRange[] {
+  if (terms.length === 0) {
+    return [];
+  }
   const folded = foldWithRanges(sourceText);
   const spellings = [folded, ...DIALECTS.map(dialect => respellWithRanges(folded, dialect))];
   return mergeRanges(

@@ -106,9 +106,13 @@ export function findStemReplacements(foldedText: string, dialect: Dialect): Stem
   });
 }
 
-export function respellText(foldedText: string, dialect: Dialect): string {
-  return findStemReplacements(foldedText, dialect).reduceRight(
+export function applyReplacements(foldedText: string, replacements: StemReplacement[]): string {
+  return replacements.reduceRight(
     (text, { start, end, replacement }) => text.slice(0, start) + replacement + text.slice(end),
     foldedText,
   );
+}
+
+export function respellText(foldedText: string, dialect: Dialect): string {
+  return applyReplacements(foldedText, findStemReplacements(foldedText, dialect));
 }
