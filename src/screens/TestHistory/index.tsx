@@ -2,9 +2,8 @@ import { memo } from 'react';
 import { FlatList } from 'react-native';
 import { AppText } from '../../components/atoms/AppText';
 import { Surface } from '../../components/atoms/Surface';
-import { EmptyState } from '../../components/molecules/EmptyState';
 import { LinkRow } from '../../components/molecules/LinkRow';
-import { NO_TEST_TEXT } from '../../components/organisms/progressText';
+import { NoTestState } from '../../components/organisms/NoTestState';
 import { describeTestResult } from '../../components/organisms/ScoreHistory/helpers';
 import { InnerPage } from '../../components/templates/Page';
 import { QueryContent } from '../../components/templates/QueryContent';
@@ -33,12 +32,7 @@ const HistoryList = memo(({ report, params }: HistoryListProps) => {
 
   if (results.length === 0) {
     return (
-      <EmptyState
-        icon="clipboardCheck"
-        tint="purple"
-        title={NO_TEST_TEXT}
-        message="Open a chapter and choose Test. Each test you finish is listed here."
-      />
+      <NoTestState message="Open a chapter and choose Test. Each test you finish is listed here." />
     );
   }
   return (

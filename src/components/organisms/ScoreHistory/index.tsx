@@ -5,17 +5,12 @@ import { getAt } from '../../../domain/collections';
 import type { Catalog } from '../../../domain/content';
 import { formatPercent } from '../../../domain/format';
 import type { ScoreSeries } from '../../../domain/progress/scoreSeries';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { layout } from '../../../theme';
 import { Column } from '../../atoms/Flex';
 import { AppText } from '../../atoms/AppText';
-import { TextButton } from '../../atoms/TextButton';
-import { Well } from '../../atoms/Well';
 import { LineChart } from '../../charts/LineChart';
 import { FigureRow } from '../../molecules/FigureRow';
-import { SelectionStepper } from '../../molecules/SelectionStepper';
-import { TitledRow } from '../../molecules/TitledRow';
+import { ChartSelection } from '../../molecules/ChartSelection';
 import { describeMarkers, describePoint, describeSeries, getPointPeriod } from './helpers';
 
 const PERCENT_TICKS = [0, 50, 100];
@@ -38,8 +33,6 @@ export function ScoreHistory({ series, chapterId, catalog, today }: ScoreHistory
     points.find(({ results }) => results.some(result => result.attemptId === selectedAttemptId)) ??
     getAt(points, -1);
   const selectedIndex = points.indexOf(selectedPoint);
-  const pointText = describePoint(selectedPoint, catalog, today);
-  useAnnouncement(selectedAttemptId === null ? null : `${pointText.title}. ${pointText.caption}`);
 
   function selectPoint(index: number): void {
     setSelectedAttemptId(getAt(getAt(points, index).results, 0).attemptId);
@@ -68,20 +61,16 @@ export function ScoreHistory({ series, chapterId, catalog, today }: ScoreHistory
           selectedIndex={selectedIndex}
           onSelect={selectPoint}
         />
-        <SelectionStepper
+        <ChartSelection
           itemName="score"
           index={selectedIndex}
           count={points.length}
+          {...describePoint(selectedPoint, catalog, today)}
+          isChosenByUser={selectedAttemptId !== null}
+          legend={<AppText variant="caption">{describeMarkers(series)}</AppText>}
+          action={{ label: 'Review', onPress: reviewSelectedPoint }}
           onSelect={selectPoint}
-        >
-          <AppText variant="caption">{describeMarkers(series)}</AppText>
-        </SelectionStepper>
-        <Well>
-          <View style={layout.fill}>
-            <TitledRow {...pointText} />
-          </View>
-          <TextButton label="Review" onPress={reviewSelectedPoint} />
-        </Well>
+        />
       </View>
       <FigureRow
         figures={[

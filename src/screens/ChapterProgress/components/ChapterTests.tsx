@@ -1,7 +1,6 @@
 import { Surface } from '../../../components/atoms/Surface';
-import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Section } from '../../../components/molecules/Section';
-import { NO_TEST_TEXT } from '../../../components/organisms/progressText';
+import { NoTestState } from '../../../components/organisms/NoTestState';
 import { ScoreHistory } from '../../../components/organisms/ScoreHistory';
 import type { EpochDay } from '../../../domain/calendar';
 import { getAt } from '../../../domain/collections';
@@ -25,10 +24,7 @@ export function ChapterTests({ chapter, today }: { chapter: ChapterProgress; tod
     return (
       <Section title="Test scores">
         <Surface padding="xs">
-          <EmptyState
-            icon="clipboardCheck"
-            tint="purple"
-            title={NO_TEST_TEXT}
+          <NoTestState
             message={`Tests earn half of the score. This chapter has ${formatQuantity(quizSets.length, 'quiz', 'quizzes')}.`}
             action={{
               label: 'Take a test',

@@ -3,19 +3,27 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/atoms/AppText';
 import { Row } from '../../../components/atoms/Flex';
 import { Surface } from '../../../components/atoms/Surface';
-import { Well } from '../../../components/atoms/Well';
 import { ACTIVITY_COLORS, CalendarChart } from '../../../components/charts/CalendarChart';
 import { Swatch } from '../../../components/charts/LegendItem';
 import { Section } from '../../../components/molecules/Section';
-import { SelectionStepper } from '../../../components/molecules/SelectionStepper';
-import { TitledRow } from '../../../components/molecules/TitledRow';
+import { ChartSelection } from '../../../components/molecules/ChartSelection';
 import { formatDay, type EpochDay } from '../../../domain/calendar';
 import { getAt } from '../../../domain/collections';
 import { formatQuantity } from '../../../domain/format';
 import { CALENDAR_WEEK_COUNT, type CalendarDay } from '../../../domain/progress/studyDays';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { layout } from '../../../theme';
 import { describeDayTotal } from '../helpers';
+
+function ActivityLegend() {
+  return (
+    <Row wraps gap="xs" aria-hidden>
+      <AppText variant="caption">Less</AppText>
+      {ACTIVITY_COLORS.map(color => (
+        <Swatch key={color} color={color} />
+      ))}
+      <AppText variant="caption">More</AppText>
+    </Row>
+  );
+}
 
 export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today: EpochDay }) {
   const [chosenDay, setChosenDay] = useState<EpochDay | null>(null);
@@ -23,9 +31,6 @@ export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today:
   const selectedIndex = calendar.indexOf(selected);
   const studyDayCount = calendar.filter(({ total }) => total !== null).length;
   const summary = `${formatQuantity(studyDayCount, 'study day')} in ${CALENDAR_WEEK_COUNT} weeks`;
-  const dayTitle = selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM');
-  const dayCaption = describeDayTotal(selected.total);
-  useAnnouncement(chosenDay === null ? null : `${dayTitle}. ${dayCaption}`);
 
   function selectDay(index: number): void {
     setChosenDay(getAt(calendar, index).day);
@@ -41,25 +46,16 @@ export function StudyDays({ calendar, today }: { calendar: CalendarDay[]; today:
             selectedIndex={selectedIndex}
             onSelect={selectDay}
           />
-          <SelectionStepper
+          <ChartSelection
             itemName="day"
             index={selectedIndex}
             count={calendar.length}
+            title={selected.day === today ? 'Today' : formatDay(selected.day, 'EEEE d MMMM')}
+            caption={describeDayTotal(selected.total)}
+            isChosenByUser={chosenDay !== null}
+            legend={<ActivityLegend />}
             onSelect={selectDay}
-          >
-            <Row wraps gap="xs" aria-hidden>
-              <AppText variant="caption">Less</AppText>
-              {ACTIVITY_COLORS.map(color => (
-                <Swatch key={color} color={color} />
-              ))}
-              <AppText variant="caption">More</AppText>
-            </Row>
-          </SelectionStepper>
-          <Well>
-            <View style={layout.fill}>
-              <TitledRow title={dayTitle} caption={dayCaption} />
-            </View>
-          </Well>
+          />
         </View>
         <AppText variant="caption">
           {summary}. A day counts once you see a card or finish a test, and days in a row make your

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { Surface } from '../../../components/atoms/Surface';
-import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Section } from '../../../components/molecules/Section';
-import { NO_TEST_TEXT } from '../../../components/organisms/progressText';
+import { NoTestState } from '../../../components/organisms/NoTestState';
 import { ScoreHistory } from '../../../components/organisms/ScoreHistory';
 import type { EpochDay } from '../../../domain/calendar';
 import { buildScoreSeries } from '../../../domain/progress/scoreSeries';
@@ -23,12 +22,7 @@ export function TestScores({ results, today }: { results: TestResult[]; today: E
     return (
       <Section title="Test scores">
         <Surface padding="xs">
-          <EmptyState
-            icon="clipboardCheck"
-            tint="purple"
-            title={NO_TEST_TEXT}
-            message="Open a chapter and choose Test. Each test you finish adds a point here."
-          />
+          <NoTestState message="Open a chapter and choose Test. Each test you finish adds a point here." />
         </Surface>
       </Section>
     );
@@ -44,9 +38,7 @@ export function TestScores({ results, today }: { results: TestResult[]; today: E
         {series ? (
           <ScoreHistory series={series} chapterId={null} catalog={catalog} today={today} />
         ) : (
-          <EmptyState
-            icon="clipboardCheck"
-            tint="purple"
+          <NoTestState
             title={`No test in the last ${TIME_RANGE_LABELS[range]}`}
             message="Finish a test, or choose a longer range."
           />
